@@ -1,0 +1,37 @@
+import type { NextFunction, Request, Response } from 'express';
+import type { z } from 'zod';
+
+import { DEVICE_ID_HEADER, idSchema } from '../../domain/contract';
+import { RefusalError } from '../refusal-error';
+import { formatIssues } from '../text-schemas';
+
+/** Throws `bad_request` naming the invalid fields, or `inputName` if `input` itself is invalid. */
+export function parseInput<T>(schema: z.ZodType<T>, input: unknown, inputName = 'body'): T {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new RefusalError('bad_request', formatIssues(result.error, inputName));
+  return result.data;
+}
+
+export function parseIdParameter(request: Request): string {
+  return parseInput(idSchema, request.params.id, 'id');
+}
+
+/** Middleware that validates the optional device ID header for `getDeviceId`. */
+export function parseDeviceId(request: Request, response: Response, next: NextFunction): void {
+  const header = request.get(DEVICE_ID_HEADER);
+  response.locals.deviceId =
+    header === undefined ? null : parseInput(idSchema, header, DEVICE_ID_HEADER);
+  next();
+}
+
+export function getDeviceId(response: Response): string | null {
+  return response.locals.deviceId as string | null;
+}
+
+export function requireDeviceId(response: Response): string {
+  const deviceId = getDeviceId(response);
+  if (deviceId === null) {
+    throw new RefusalError('bad_request', `${DEVICE_ID_HEADER}: the header is required`);
+  }
+  return deviceId;
+}

@@ -1,0 +1,43 @@
+import { type Response, Router } from 'express';
+
+import {
+  newConfirmationSchema,
+  newReportSchema,
+  type Report,
+  type ReportReply,
+} from '../../domain/contract';
+import { confirmReport } from '../confirmations/confirm-report';
+import { sendReply } from '../http/reply';
+import { parseIdParameter, parseInput, requireDeviceId } from '../http/request';
+import { getWriteStatus, type WriteResult } from '../idempotency';
+import { addReport, type ReportContext } from './add-report';
+import { deleteOwnReport } from './delete-report';
+
+export function createReportRouter(context: ReportContext): Router {
+  const router = Router();
+
+  function sendReport(response: Response, result: WriteResult<Report>): void {
+    response.status(getWriteStatus(result));
+    sendReply<ReportReply>(response, context.clock, { report: result.resource });
+  }
+
+  router.post('/', (request, response) => {
+    const deviceId = requireDeviceId(response);
+    const newReport = parseInput(newReportSchema, request.body);
+    sendReport(response, addReport(context, deviceId, newReport));
+  });
+
+  router.post('/:id/confirmations', (request, response) => {
+    const deviceId = requireDeviceId(response);
+    const reportId = parseIdParameter(request);
+    const { id } = parseInput(newConfirmationSchema, request.body);
+    sendReport(response, confirmReport(context, deviceId, { id, reportId }));
+  });
+
+  router.delete('/:id', (request, response) => {
+    deleteOwnReport(context, requireDeviceId(response), parseIdParameter(request));
+    response.status(204).end();
+  });
+
+  return router;
+}
