@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { DEFAULT_PRICE_RANGE, type PriceRange } from '../domain/money';
 import { type AddressLimits, DEFAULT_ADDRESS_LIMITS } from './http/address-limits';
-import { formatIssues, numberTextSchema, positiveIntegerTextSchema } from './text-schemas';
+import { formatIssues } from './parse-input';
+import { numberTextSchema, positiveIntegerTextSchema } from './text-schemas';
 
 export type Settings = {
   port: number;

@@ -26,8 +26,3 @@ export const coordinatesTextSchema = z.object({
 export const searchQuerySchema = z.object({
   q: z.string().overwrite(cleanText).min(MIN_QUERY_LENGTH).max(MAX_QUERY_LENGTH),
 });
-
-/** Formats each issue as "field: cause". `rootName` stands for the input as a whole. */
-export function formatIssues({ issues }: z.ZodError, rootName: string): string {
-  return issues.map(({ path, message }) => `${String(path[0] ?? rootName)}: ${message}`).join('; ');
-}

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import type { OwnReportsReply } from '../../domain/contract';
 import type { StorageContext } from '../context';
 import { sendReply } from '../http/reply';
-import { parseInput, requireDeviceId } from '../http/request';
+import { requireDeviceId } from '../http/request';
+import { parseInput } from '../parse-input';
 import { eraseDevice } from './erase-device';
 import { cursorSchema, listOwnReports } from './own-reports';
 

@@ -1,16 +1,8 @@
 import type { NextFunction, Request, Response } from 'express';
-import type { z } from 'zod';
 
 import { DEVICE_ID_HEADER, idSchema } from '../../domain/contract';
+import { parseInput } from '../parse-input';
 import { RefusalError } from '../refusal-error';
-import { formatIssues } from '../text-schemas';
-
-/** Throws `bad_request` naming the invalid fields, or `inputName` if `input` itself is invalid. */
-export function parseInput<T>(schema: z.ZodType<T>, input: unknown, inputName = 'body'): T {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new RefusalError('bad_request', formatIssues(result.error, inputName));
-  return result.data;
-}
 
 export function parseIdParameter(request: Request): string {
   return parseInput(idSchema, request.params.id, 'id');

@@ -8,8 +8,9 @@ import {
 } from '../../domain/contract';
 import { confirmReport } from '../confirmations/confirm-report';
 import { sendReply } from '../http/reply';
-import { parseIdParameter, parseInput, requireDeviceId } from '../http/request';
+import { parseIdParameter, requireDeviceId } from '../http/request';
 import { getWriteStatus, type WriteResult } from '../idempotency';
+import { parseInput } from '../parse-input';
 import { addReport, type ReportContext } from './add-report';
 import { deleteOwnReport } from './delete-report';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { MAX_RADIUS_KM } from '../../domain/contract';
 import { computeBoundingBox, computeBoxCentre } from '../../domain/geo';
-import { parseInput } from '../http/request';
+import { parseInput } from '../parse-input';
 import type { Area } from '../prices/listings';
 import {
   coordinatesTextSchema,

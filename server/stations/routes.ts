@@ -12,8 +12,9 @@ import {
 import { DEFAULT_FUEL_TYPE } from '../../domain/fuel';
 import { toIsoTimestamp } from '../../domain/time';
 import { sendJson, sendReply } from '../http/reply';
-import { getDeviceId, parseIdParameter, parseInput, requireDeviceId } from '../http/request';
+import { getDeviceId, parseIdParameter, requireDeviceId } from '../http/request';
 import { getWriteStatus } from '../idempotency';
+import { parseInput } from '../parse-input';
 import { findListings } from '../prices/listings';
 import { createNationalMedianCache } from '../prices/national-medians';
 import { coordinatesTextSchema, searchQuerySchema } from '../text-schemas';

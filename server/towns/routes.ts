@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { NearestTownReply, TownSearchReply } from '../../domain/contract';
 import type { ServerContext } from '../context';
 import { sendReply } from '../http/reply';
-import { parseInput } from '../http/request';
+import { parseInput } from '../parse-input';
 import { coordinatesTextSchema, searchQuerySchema } from '../text-schemas';
 import { buildTownSearchIndex, searchTowns } from './town-search';
 import { findNearestTown } from './towns';
