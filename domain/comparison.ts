@@ -1,4 +1,4 @@
-import { computeFrontier, findBestStop, type BestStop, type FillProfile } from './best-stop';
+import { computeFrontier } from './best-stop';
 import { computeMedianCents } from './median';
 import {
   hasRecentPrice,
@@ -10,11 +10,6 @@ import {
 const TOP_COUNT = 10;
 const SINCE_CHANGE_COUNT = 3;
 
-export type Recommendation =
-  | ({ kind: 'bestStop' } & BestStop)
-  | { kind: 'pricesJustChanged' }
-  | { kind: 'noTrustedPrice' };
-
 export type Comparison = {
   /** Every non-stale price, cheapest first. */
   ranked: PricedListing[];
@@ -23,29 +18,15 @@ export type Comparison = {
   cheapestSinceChange: PricedListing[];
   typicalCents: number | null;
   frontier: PricedListing[];
-  recommendation: Recommendation;
+  /** True while most of `ranked` predates the last price change. */
+  isMostlyBeforeChange: boolean;
 };
 
 const isBeforeChange = ({ price }: PricedListing): boolean => price.doubt === 'beforePriceChange';
 const isSinceChange = (listing: PricedListing): boolean => !isBeforeChange(listing);
 
-function recommendStop(
-  ranked: readonly PricedListing[],
-  frontier: readonly PricedListing[],
-  profile: FillProfile,
-): Recommendation {
-  if (ranked.filter(isBeforeChange).length > ranked.length / 2) {
-    return { kind: 'pricesJustChanged' };
-  }
-  const bestStop = findBestStop(frontier, profile);
-  return bestStop ? { kind: 'bestStop', ...bestStop } : { kind: 'noTrustedPrice' };
-}
-
 /** Compares `listings`, which are those of one fuel within the search radius. */
-export function compareListings(
-  listings: readonly AssessedListing[],
-  profile: FillProfile,
-): Comparison {
+export function compareListings(listings: readonly AssessedListing[]): Comparison {
   const ranked = sortPricedListings(listings.filter(hasRecentPrice), 'price');
   const topTen = ranked.slice(0, TOP_COUNT);
   const trusted = ranked.filter(({ price }) => price.doubt === null);
@@ -60,6 +41,6 @@ export function compareListings(
       : [],
     typicalCents: computeMedianCents(trusted.map(({ price }) => price.priceCents)),
     frontier,
-    recommendation: recommendStop(ranked, frontier, profile),
+    isMostlyBeforeChange: ranked.filter(isBeforeChange).length > ranked.length / 2,
   };
 }

@@ -29,7 +29,8 @@ type ParsedName = {
   compassKey: string;
 };
 
-function splitSignificantWords(text: string): string[] {
+/** Splits `text` into canonical words, without fillers such as "garage". */
+export function splitSignificantWords(text: string): string[] {
   return splitCanonicalWords(text).filter((word) => !FILLER_WORDS.has(word));
 }
 

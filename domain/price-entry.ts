@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   differsByMoreThanPercent,
+  formatAmount,
   formatPriceRangeError,
   isPriceInRange,
   type PriceRange,
@@ -48,4 +49,11 @@ export function createPriceTextSchema(range: PriceRange): z.ZodType<number, stri
 /** Returns true when the driver must confirm `priceCents` before it is reported. */
 export function isLargeDifference(priceCents: number, referenceCents: number): boolean {
   return differsByMoreThanPercent(priceCents, referenceCents, LARGE_DIFFERENCE_PERCENT);
+}
+
+/** Inserts the decimal point once four bare digits are typed: "2145" becomes "21.45". */
+export function punctuatePriceText(text: string, range: PriceRange): string {
+  // With a maximum of R100 or more, a fifth digit may follow.
+  const isComplete = /^\d{4}$/.test(text) && Number(text) * 10 > range.priceMaxCents;
+  return isComplete ? formatAmount(Number(text)) : text;
 }

@@ -1,0 +1,19 @@
+import type { Station } from '../../domain/contract';
+import type { Write } from '../outbox/write';
+import type { StoreDefinition } from './persisted-store';
+
+/** A queued station that the server found to duplicate `existing`. */
+export type StationMerge = { queued: Station; existing: Station };
+
+export type OutboxState = {
+  /** Oldest first. */
+  writes: Write[];
+  /** Kept until the driver dismisses the notice. */
+  merges: StationMerge[];
+};
+
+export const OUTBOX_STORE: StoreDefinition<OutboxState> = {
+  name: 'outbox',
+  version: 1,
+  initialState: { writes: [], merges: [] },
+};

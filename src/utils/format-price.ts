@@ -1,0 +1,52 @@
+import type { Doubt } from '../../domain/assessment';
+import type { Report, Station } from '../../domain/contract';
+import { FUEL_NAMES } from '../../domain/fuel';
+import { formatPrice } from '../../domain/money';
+import { getLastPriceChangeMs } from '../../domain/price-calendar';
+import type { PriceSubject } from '../outbox/write';
+import { formatAddress, hasGenericName } from './format-station';
+import { formatAge, formatShortDate } from './format-time';
+
+/** Formats as "1 confirmation" or "4 confirmations". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Formats as "the 6 Jan price change". */
+export function formatLastPriceChange(nowMs: number): string {
+  return `the ${formatShortDate(getLastPriceChangeMs(nowMs))} price change`;
+}
+
+/** Returns null for `old`, which the price's colour and age already convey. */
+export function formatDoubt(doubt: Doubt | null, nowMs: number): string | null {
+  if (doubt === 'beforePriceChange') return `Before ${formatLastPriceChange(nowMs)}`;
+  if (doubt === 'unusuallyLow') return 'Unusually low';
+  if (doubt === 'unusuallyHigh') return 'Unusually high';
+  return null;
+}
+
+/** Formats as "16c less than", "R1.20 more than" or "The same as". */
+export function formatDifference(priceCents: number, referenceCents: number): string {
+  const differenceCents = Math.abs(priceCents - referenceCents);
+  if (differenceCents === 0) return 'The same as';
+  const amount = differenceCents < 100 ? `${differenceCents}c` : formatPrice(differenceCents);
+  return `${amount} ${priceCents < referenceCents ? 'less' : 'more'} than`;
+}
+
+/** Formats as "Diesel 50ppm R21.45 at Acacia Motors". */
+export function formatPriceSubject({ fuelType, priceCents, station }: PriceSubject): string {
+  return `${FUEL_NAMES[fuelType]} ${formatPrice(priceCents)} at ${station.name}`;
+}
+
+export function formatShareText(station: Station, report: Report, nowMs: number): string {
+  const address = hasGenericName(station) ? formatAddress(station) : '';
+  const stationName = address ? `${station.name} (${address})` : station.name;
+  const clauses = [
+    `${FUEL_NAMES[report.fuelType]} ${formatPrice(report.priceCents)}/L at ${stationName}`,
+    `reported ${formatAge(nowMs - Date.parse(report.reportedAt))}`,
+  ];
+  if (report.confirmations > 0) {
+    clauses.push(`confirmed ${formatAge(nowMs - Date.parse(report.lastActivityAt))}`);
+  }
+  return clauses.join(', ');
+}
