@@ -12,6 +12,7 @@ function createMetroConfig(projectRoot) {
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),
     configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
+    inlineRem: 16,
     disableTypeScriptGeneration: true,
   });
 }
