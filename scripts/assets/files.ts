@@ -1,8 +1,11 @@
 // Input and output paths of the generators. docs/data.md lists what SOURCE_DIRECTORY must contain.
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const REPOSITORY_ROOT = path.join(__dirname, '../..');
+export function resolveRepositoryPath(relativePath: string): string {
+  return path.join(__dirname, '../..', relativePath);
+}
 
 /** Resolves `relativePath` against SOURCE_DIRECTORY, the generator's command-line argument. */
 export function resolveSourcePath(relativePath: string): string {
@@ -22,7 +25,17 @@ export function readPackageJson<Content>(packagePath: string): Content {
 
 /** Resolves `relativePath` against the repository root, and creates its parent directory. */
 export function prepareOutputPath(relativePath: string): string {
-  const outputPath = path.join(REPOSITORY_ROOT, relativePath);
+  const outputPath = resolveRepositoryPath(relativePath);
   mkdirSync(path.dirname(outputPath), { recursive: true });
   return outputPath;
+}
+
+/** Calls `task` with a new empty directory, and deletes the directory afterwards. */
+export function runInTemporaryDirectory(task: (directory: string) => void): void {
+  const directory = mkdtempSync(path.join(tmpdir(), 'gooivol-assets-'));
+  try {
+    task(directory);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
 }

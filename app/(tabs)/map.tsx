@@ -1,0 +1,1 @@
+export { PriceMapScreen as default } from '../../src/components/map/PriceMapScreen';
