@@ -77,11 +77,18 @@ function dependsOn(write: Write, earlier: Write): boolean {
   );
 }
 
-/** Returns the pending writes that depend on no earlier write, oldest first. */
+/**
+ * Returns the pending writes that depend on no earlier write, in sending order. Stations go first,
+ * because a duplicate's reports may replace other queued reports.
+ */
 export function selectSendableWrites(writes: readonly Write[], nowMs: number): Write[] {
-  return writes.filter(
+  const sendable = writes.filter(
     (write, index) =>
       getWriteStatus(write, nowMs) === 'pending' &&
       !writes.slice(0, index).some((earlier) => dependsOn(write, earlier)),
   );
+  return [
+    ...sendable.filter(({ kind }) => kind === 'station'),
+    ...sendable.filter(({ kind }) => kind !== 'station'),
+  ];
 }

@@ -1,0 +1,1 @@
+export { AddStationScreen as default } from '../src/components/add-station/AddStationScreen';

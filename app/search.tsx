@@ -1,0 +1,1 @@
+export { TextSearchScreen as default } from '../src/components/search/TextSearchScreen';

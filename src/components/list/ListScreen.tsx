@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FUEL_NAMES } from '../../../domain/fuel';
+import { hasPrice, SORT_ORDERS, sortListings, type SortOrder } from '../../../domain/ranking';
+import { useBrowsedListings } from '../../hooks/useBrowsedListings';
+import { useSetting } from '../../hooks/useSetting';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { formatCount } from '../../utils/format-price';
+import { describeStationWithTown } from '../../utils/format-station';
+import { FiltersButton } from '../filters/FiltersButton';
+import { FindCheapestButton } from '../home/FindCheapestButton';
+import { Introduction } from '../home/Introduction';
+import { openSearch } from '../navigation/navigate';
+import { ListingRow } from '../prices/ListingRow';
+import { AreaBanners, EmptyArea } from '../status/AreaStatus';
+import { LocationBanner } from '../status/LocationBanner';
+import { ChoiceChips } from '../ui/choice-chips';
+import { PanelRow } from '../ui/panel';
+import { RoundButton } from '../ui/round-button';
+import { Screen, ScreenHeader } from '../ui/screen';
+import { Section } from '../ui/section';
+import { FIXED_SCROLL_OFFSET, useScrollProps } from '../ui/use-scroll-props';
+
+const SORT_LABELS: Record<SortOrder, string> = {
+  price: 'Price',
+  distance: 'Distance',
+  freshness: 'Freshness',
+};
+
+export function ListScreen(): ReactNode {
+  const result = useBrowsedListings();
+  const fuelType = useStoreValue('settings', 'fuelType');
+  const [sortOrder, setSortOrder] = useSetting('sortOrder');
+  const { area, origin } = result;
+  const listings = useMemo(
+    () => sortListings(result.listings, sortOrder),
+    [result.listings, sortOrder],
+  );
+  const pricedCount = listings.filter(hasPrice).length;
+
+  const header = (
+    <View className="gap-3">
+      {area ? (
+        <ChoiceChips
+          accessibleName="Sort by"
+          options={SORT_ORDERS}
+          selected={sortOrder}
+          getLabel={(option) => SORT_LABELS[option]}
+          onSelect={setSortOrder}
+        />
+      ) : (
+        <FindCheapestButton />
+      )}
+      <LocationBanner />
+      <AreaBanners result={result} />
+      {!area && <Introduction />}
+      {area && pricedCount === 0 && <EmptyArea result={result} />}
+      {pricedCount > 0 && (
+        <Section title={FUEL_NAMES[fuelType]} aside={formatCount(pricedCount, 'price')} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen pageTitle="List">
+      <ScreenHeader title="List">
+        <FiltersButton label={area?.kind === 'box' ? 'Map area' : undefined} />
+        <RoundButton icon="search" accessibleName="Search" onPress={openSearch} />
+      </ScreenHeader>
+      <FlashList
+        {...useScrollProps(result.reload)}
+        data={listings}
+        keyExtractor={({ station }) => station.id}
+        getItemType={({ price }) => (price ? 'priced' : 'unpriced')}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <>
+            {index === pricedCount && (
+              <View className="pt-3">
+                <Section title="No recent price" />
+              </View>
+            )}
+            <PanelRow
+              isFirst={index === 0 || index === pricedCount}
+              isLast={index === pricedCount - 1 || index === listings.length - 1}
+            >
+              <ListingRow listing={item} subtitle={describeStationWithTown(item.station, origin)} />
+            </PanelRow>
+          </>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { AssessedListing } from '../../../domain/ranking';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { openStation } from '../navigation/navigate';
+import { AppText } from '../ui/app-text';
+import { PressableRow, RowLabel } from '../ui/pressable-row';
+import { MissingPrice } from './MissingPrice';
+import { BestStopTag, DoubtTag } from './PriceTags';
+import { PriceWithAge } from './PriceWithAge';
+
+type ListingRowProps = {
+  listing: AssessedListing;
+  subtitle: string;
+  rank?: number;
+  isBestStop?: boolean;
+};
+
+/** A station with its price for the selected fuel, or with Report where it has none. */
+export function ListingRow({ listing, subtitle, rank, isBestStop }: ListingRowProps): ReactNode {
+  const fuelType = useStoreValue('settings', 'fuelType');
+  const { station, price } = listing;
+  const handlePress = (): void => openStation(station.id);
+
+  if (!price) {
+    return (
+      <PressableRow title={station.name} subtitle={subtitle} onPress={handlePress}>
+        <MissingPrice station={station} fuelType={fuelType} />
+      </PressableRow>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      className="flex-row items-center gap-2 py-3 active:opacity-60"
+    >
+      {rank !== undefined && (
+        <AppText variant="detailMedium" color="muted" className="min-w-5">
+          {rank}
+        </AppText>
+      )}
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <RowLabel title={station.name} subtitle={subtitle} />
+          <PriceWithAge price={price} />
+        </View>
+        {isBestStop && <BestStopTag />}
+        {price.doubt && <DoubtTag doubt={price.doubt} />}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { StationDetail } from '../../hooks/useStationDetail';
+import { openSearch } from '../navigation/navigate';
+import { ActionButton } from '../ui/action-button';
+import { EmptyState } from '../ui/empty-state';
+import { SkeletonRows } from '../ui/skeleton-rows';
+
+/** Shown for a station that is not in the cache. */
+export function MissingStation({ detail }: { detail: StationDetail }): ReactNode {
+  switch (detail.loadState) {
+    case 'loading':
+      return <SkeletonRows accessibleName="Loading the station" />;
+    case 'offline':
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="This station hasn't been loaded"
+          message="It will load as soon as you have signal."
+        >
+          <ActionButton label="Try again" variant="tonal" icon="refresh" onPress={detail.reload} />
+        </EmptyState>
+      );
+    case 'loaded':
+      return (
+        <EmptyState
+          icon="help"
+          title="We can't find this station"
+          message="It may have been removed, or the link may be wrong."
+        >
+          <ActionButton label="Search" variant="tonal" icon="search" onPress={openSearch} />
+        </EmptyState>
+      );
+  }
+}
