@@ -23,8 +23,14 @@ export async function startServerProcess(
   variables: Record<string, string>,
   execArgv: string[] = [],
 ): Promise<ServerProcess> {
-  const env = { NODE_PATH, HOST: '127.0.0.1', PORT: '0', ...variables };
-  const child = fork(bundleFile, { env, execArgv, silent: true });
+  const env: Record<string, string | undefined> = {
+    NODE_PATH,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    ...variables,
+  };
+  // Expo's types declare variables that the server does not read.
+  const child = fork(bundleFile, { env: env as NodeJS.ProcessEnv, execArgv, silent: true });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
 
   let output = '';

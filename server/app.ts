@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import { API_BASE_PATH } from '../domain/contract';
 import type { ServerContext } from './context';
+import { createWriteQueue } from './db/write-queue';
 import { createDeviceRouter } from './devices/routes';
 import { type AddressLimits, createAddressLimiter } from './http/address-limits';
 import { createErrorHandler, refuseUnknownRoute } from './http/error-handler';
@@ -26,14 +27,15 @@ export type AppOptions = ServerContext & {
 };
 
 function createApiRouter(options: AppOptions): Router {
+  const enqueueWrite = createWriteQueue(options.database);
   const router = Router();
   router.use(createAddressLimiter(options.addressLimits));
   router.use(parseDeviceId);
   // Every body is parsed as JSON, so the size limit applies to any content type.
   router.use(express.json({ limit: MAX_BODY_SIZE, type: () => true }));
-  router.use('/stations', createStationRouter(options));
-  router.use('/reports', createReportRouter(options));
-  router.use('/me', createDeviceRouter(options));
+  router.use('/stations', createStationRouter(options, enqueueWrite));
+  router.use('/reports', createReportRouter(options, enqueueWrite));
+  router.use('/me', createDeviceRouter(options, enqueueWrite));
   router.get('/config', createConfigHandler(options));
   router.use(createTownRouter(options));
   return router;

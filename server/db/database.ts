@@ -46,6 +46,8 @@ export function openDatabase(path: string, busyTimeoutMs = DEFAULT_BUSY_TIMEOUT_
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
+    // Keeps savepoint journals and sorts, which hold copies of rows, out of temporary files.
+    database.pragma('temp_store = MEMORY');
     defineSqlFunctions(database);
     if (isOutdated) runMigrations(database);
     return database;
@@ -55,7 +57,10 @@ export function openDatabase(path: string, busyTimeoutMs = DEFAULT_BUSY_TIMEOUT_
   }
 }
 
-/** Takes the write lock first, so that what `operation` reads holds until it commits. */
+/**
+ * Takes the write lock first, so that what `operation` reads holds until it commits.
+ * Inside another transaction, it uses a savepoint.
+ */
 export function runInTransaction<T>(database: Database, operation: () => T): T {
   return database.transaction(operation).immediate();
 }

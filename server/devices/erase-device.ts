@@ -1,5 +1,6 @@
 import { deleteDeviceConfirmations } from '../confirmations/confirmation-sql';
 import { type Database, runInTransaction } from '../db/database';
+import type { EnqueueWrite } from '../db/write-queue';
 import { refreshCurrentPrice } from '../prices/current-prices';
 import { createBusyError } from '../refusal-error';
 import { deleteDeviceReports, listPriceKeysOfDevice } from '../reports/report-sql';
@@ -21,8 +22,12 @@ function deleteDeviceRows(database: Database, deviceId: string): void {
 }
 
 /** Removes a device's data from the tables and from the database's files. */
-export function eraseDevice(database: Database, deviceId: string): void {
-  runInTransaction(database, () => deleteDeviceRows(database, deviceId));
+export async function eraseDevice(
+  database: Database,
+  enqueueWrite: EnqueueWrite,
+  deviceId: string,
+): Promise<void> {
+  await enqueueWrite(() => runInTransaction(database, () => deleteDeviceRows(database, deviceId)));
 
   // The write-ahead log holds the old pages until it is truncated, which another process's reader
   // prevents. It is truncated for an unknown device too, so that a retry completes the erasure.

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { OwnReportsReply } from '../../domain/contract';
 import type { StorageContext } from '../context';
+import type { EnqueueWrite } from '../db/write-queue';
 import { sendReply } from '../http/reply';
 import { requireDeviceId } from '../http/request';
 import { parseInput } from '../parse-input';
@@ -11,7 +12,10 @@ import { cursorSchema, listOwnReports } from './own-reports';
 
 const ownReportsQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
-export function createDeviceRouter({ database, clock }: StorageContext): Router {
+export function createDeviceRouter(
+  { database, clock }: StorageContext,
+  enqueueWrite: EnqueueWrite,
+): Router {
   const router = Router();
 
   router.get('/reports', (request, response) => {
@@ -20,8 +24,8 @@ export function createDeviceRouter({ database, clock }: StorageContext): Router 
     sendReply<OwnReportsReply>(response, clock, listOwnReports(database, deviceId, cursor));
   });
 
-  router.delete('/', (_request, response) => {
-    eraseDevice(database, requireDeviceId(response));
+  router.delete('/', async (_request, response) => {
+    await eraseDevice(database, enqueueWrite, requireDeviceId(response));
     response.status(204).end();
   });
 

@@ -1,17 +1,37 @@
-import { constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import type { Response } from 'express';
 
 import { type Clock, toIsoTimestamp } from '../../domain/time';
 
 /** A smaller body fits in one packet uncompressed. */
-const MIN_GZIP_BYTES = 1024;
+const MIN_COMPRESSED_BYTES = 1024;
+/** Holds a typical compressed reply in one allocation. */
+const CHUNK_BYTES = 64 * 1024;
 
-/** Sends serialized `json`. One synchronous gzip call costs less CPU than a streaming middleware. */
+// In order of preference. Higher settings double the CPU time to save a few percent of the bytes.
+const COMPRESSORS: Record<string, (content: Buffer) => Buffer> = {
+  br: (content) =>
+    brotliCompressSync(content, {
+      chunkSize: CHUNK_BYTES,
+      params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+    }),
+  gzip: (content) => gzipSync(content, { chunkSize: CHUNK_BYTES, level: 3, windowBits: 14 }),
+};
+
+/** One synchronous call costs less CPU than a streaming middleware. */
+function compressBody(response: Response, content: Buffer): Buffer {
+  for (const [encoding, compress] of Object.entries(COMPRESSORS)) {
+    if (response.req.acceptsEncodings(encoding)) {
+      response.setHeader('Content-Encoding', encoding);
+      return compress(content);
+    }
+  }
+  return content;
+}
+
 export function sendJson(response: Response, json: Buffer): void {
-  const shouldGzip = json.length >= MIN_GZIP_BYTES && response.req.acceptsEncodings('gzip');
-  const body = shouldGzip ? gzipSync(json, { level: constants.Z_BEST_SPEED }) : json;
-  if (shouldGzip) response.setHeader('Content-Encoding', 'gzip');
+  const body = json.length < MIN_COMPRESSED_BYTES ? json : compressBody(response, json);
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', body.length);
   // The URL of a read holds the driver's approximate position.

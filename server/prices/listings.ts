@@ -1,4 +1,4 @@
-import { MAX_LISTING_COUNT } from '../../domain/contract';
+import { type ListingsReply, MAX_LISTING_COUNT } from '../../domain/contract';
 import type { FuelType } from '../../domain/fuel';
 import type { BoundingBox, Coordinates } from '../../domain/geo';
 import type { Database } from '../db/database';
@@ -7,47 +7,49 @@ import { defineStatement } from '../db/statement';
 /** A box and its centre. A `radiusKm` narrows the box to a circle. */
 export type Area = BoundingBox & Coordinates & { radiusKm: number | null };
 
-/** `listingsJson` is a `Listing[]` as UTF-8 JSON. */
-export type SerializedListings = { listingsJson: Buffer; truncated: boolean };
+type ListingsQuery = Area & { fuelType: FuelType };
+/** `replyPrefix` is the JSON of the reply's other fields, without the closing brace. */
+type ReplyParameters = ListingsQuery & { replyPrefix: string };
 
-type AreaParameters = Area & { fuelType: FuelType };
-type AggregateRow = { listingsJson: Buffer; listingCount: number };
+const SELECT_AREA_LISTINGS = `
+  SELECT listing_json
+  FROM current_prices
+  WHERE fuel_type = :fuelType
+    AND lat BETWEEN :south AND :north
+    AND lng BETWEEN :west AND :east
+    AND (:radiusKm IS NULL OR distance_km(:lat, :lng, lat, lng) <= :radiusKm)`;
 
-function buildListingsSql(orderAndLimit: string): string {
-  // The cast returns bytes, which avoids decoding to a JavaScript string and encoding again.
-  return `
-    SELECT CAST(concat('[', group_concat(listing_json), ']') AS BLOB) AS listingsJson,
-           count(*) AS listingCount
-    FROM (
-      SELECT listing_json
-      FROM current_prices
-      WHERE fuel_type = :fuelType
-        AND lat BETWEEN :south AND :north
-        AND lng BETWEEN :west AND :east
-        AND (:radiusKm IS NULL OR distance_km(:lat, :lng, lat, lng) <= :radiusKm)
-      ${orderAndLimit}
-    )`;
+function buildReplyExpression({ truncated }: Pick<ListingsReply, 'truncated'>): string {
+  return `CAST(
+    concat(:replyPrefix, ',"truncated":${truncated},"listings":[', group_concat(listing_json), ']}')
+    AS BLOB)`;
 }
 
-const selectUnorderedListings = defineStatement<AreaParameters, AggregateRow>(
-  buildListingsSql(`LIMIT ${MAX_LISTING_COUNT + 1}`),
-);
-const selectNearestListings = defineStatement<AreaParameters, AggregateRow>(
-  buildListingsSql(`ORDER BY distance_km(:lat, :lng, lat, lng) LIMIT ${MAX_LISTING_COUNT}`),
-);
+/** Returns no row when the area holds too many stations. */
+const selectCompleteReply = defineStatement<ReplyParameters, Buffer>(`
+  SELECT ${buildReplyExpression({ truncated: false })}
+  FROM (${SELECT_AREA_LISTINGS} LIMIT ${MAX_LISTING_COUNT + 1})
+  HAVING count(*) <= ${MAX_LISTING_COUNT}`);
 
-/** Returns every station in `area`. Rows are sorted only when there are too many to return. */
-export function findListings(
+/** Always returns one row. */
+const selectTruncatedReply = defineStatement<ReplyParameters, Buffer>(`
+  SELECT ${buildReplyExpression({ truncated: true })}
+  FROM (${SELECT_AREA_LISTINGS}
+        ORDER BY distance_km(:lat, :lng, lat, lng)
+        LIMIT ${MAX_LISTING_COUNT})`);
+
+/**
+ * Returns a `ListingsReply` as UTF-8 JSON. SQLite concatenates the stored listings, because
+ * creating and serializing a JavaScript object for each would dominate the request.
+ */
+export function serializeListingsReply(
   database: Database,
-  fuelType: FuelType,
-  area: Area,
-): SerializedListings {
-  const parameters = { ...area, fuelType };
-  // An aggregate query always returns one row.
-  const unordered = selectUnorderedListings(database).get(parameters) as AggregateRow;
-  if (unordered.listingCount <= MAX_LISTING_COUNT) {
-    return { listingsJson: unordered.listingsJson, truncated: false };
-  }
-  const nearest = selectNearestListings(database).get(parameters) as AggregateRow;
-  return { listingsJson: nearest.listingsJson, truncated: true };
+  query: ListingsQuery,
+  otherFields: Omit<ListingsReply, 'listings' | 'truncated'>,
+): Buffer {
+  const parameters = { ...query, replyPrefix: JSON.stringify(otherFields).slice(0, -1) };
+  return (
+    selectCompleteReply(database).pluck().get(parameters) ??
+    (selectTruncatedReply(database).pluck().get(parameters) as Buffer)
+  );
 }

@@ -26,18 +26,20 @@ type ReportRecord = NewReport & { deviceKey: DeviceKey; reportedAtMs: number };
 type NewestReportsQuery = PriceKey & Viewer & { limit: number };
 type DeviceReportsQuery = ReportCursor & Viewer & { limit: number };
 
+const REPORT_CONFIRMATIONS = 'confirmations WHERE report_sequence = report.sequence';
+
 const SELECT_REPORTS = `
   SELECT id, station_id AS stationId, fuel_type AS fuelType, price_cents AS priceCents,
          created_at_ms AS reportedAtMs, sequence, device_key AS deviceKey,
-         max(created_at_ms, (SELECT coalesce(max(created_at_ms), 0)
-                             FROM confirmations WHERE report_id = report.id)) AS lastActivityAtMs,
-         (SELECT count(*) FROM confirmations WHERE report_id = report.id) AS confirmations,
+         max(created_at_ms, (SELECT coalesce(max(created_at_ms), 0) FROM ${REPORT_CONFIRMATIONS}))
+           AS lastActivityAtMs,
+         (SELECT count(*) FROM ${REPORT_CONFIRMATIONS}) AS confirmations,
          device_key IS :viewerKey AS mine,
-         EXISTS (SELECT 1 FROM confirmations
-                 WHERE report_id = report.id AND device_key = :viewerKey) AS confirmedByMe
+         EXISTS (SELECT 1 FROM ${REPORT_CONFIRMATIONS} AND device_key = :viewerKey) AS confirmedByMe
   FROM price_reports AS report`;
 
-const NEWEST_FIRST = 'ORDER BY created_at_ms DESC, sequence DESC';
+// Without the unary plus, SQLite recompiles the statement whenever :limit is bound.
+const ORDER_AND_LIMIT = 'ORDER BY created_at_ms DESC, sequence DESC LIMIT +:limit';
 
 export function toPrice(row: ReportRow): Price {
   return {
@@ -83,7 +85,7 @@ export function getReport(database: Database, id: string, viewerKey: DeviceKey):
 const selectNewestReports = defineStatement<NewestReportsQuery, ReportRow>(`
   ${SELECT_REPORTS}
   WHERE station_id = :stationId AND fuel_type = :fuelType
-  ${NEWEST_FIRST} LIMIT :limit`);
+  ${ORDER_AND_LIMIT}`);
 
 export function listNewestReports(database: Database, query: NewestReportsQuery): ReportRow[] {
   return selectNewestReports(database).all(query);
@@ -92,7 +94,7 @@ export function listNewestReports(database: Database, query: NewestReportsQuery)
 const selectDeviceReports = defineStatement<DeviceReportsQuery, ReportRow>(`
   ${SELECT_REPORTS}
   WHERE device_key = :viewerKey AND (created_at_ms, sequence) < (:reportedAtMs, :sequence)
-  ${NEWEST_FIRST} LIMIT :limit`);
+  ${ORDER_AND_LIMIT}`);
 
 /** Lists the viewer's own reports that are older than the cursor, newest first. */
 export function listDeviceReports(database: Database, query: DeviceReportsQuery): ReportRow[] {
@@ -103,7 +105,7 @@ const selectPriceKeysOfDevice = defineStatement<{ deviceKey: DeviceKey }, PriceK
   SELECT DISTINCT station_id AS stationId, fuel_type AS fuelType
   FROM price_reports
   WHERE device_key = :deviceKey
-     OR id IN (SELECT report_id FROM confirmations WHERE device_key = :deviceKey)`);
+     OR sequence IN (SELECT report_sequence FROM confirmations WHERE device_key = :deviceKey)`);
 
 /** Lists each station and fuel that the device has reported or confirmed. */
 export function listPriceKeysOfDevice(database: Database, deviceKey: DeviceKey): PriceKey[] {

@@ -7,6 +7,7 @@ import {
   type ReportReply,
 } from '../../domain/contract';
 import { confirmReport } from '../confirmations/confirm-report';
+import type { EnqueueWrite } from '../db/write-queue';
 import { sendReply } from '../http/reply';
 import { parseIdParameter, requireDeviceId } from '../http/request';
 import { getWriteStatus, type WriteResult } from '../idempotency';
@@ -14,7 +15,7 @@ import { parseInput } from '../parse-input';
 import { addReport, type ReportContext } from './add-report';
 import { deleteOwnReport } from './delete-report';
 
-export function createReportRouter(context: ReportContext): Router {
+export function createReportRouter(context: ReportContext, enqueueWrite: EnqueueWrite): Router {
   const router = Router();
 
   function sendReport(response: Response, result: WriteResult<Report>): void {
@@ -22,21 +23,24 @@ export function createReportRouter(context: ReportContext): Router {
     sendReply<ReportReply>(response, context.clock, { report: result.resource });
   }
 
-  router.post('/', (request, response) => {
+  router.post('/', async (request, response) => {
     const deviceId = requireDeviceId(response);
     const newReport = parseInput(newReportSchema, request.body);
-    sendReport(response, addReport(context, deviceId, newReport));
+    sendReport(response, await enqueueWrite(() => addReport(context, deviceId, newReport)));
   });
 
-  router.post('/:id/confirmations', (request, response) => {
+  router.post('/:id/confirmations', async (request, response) => {
     const deviceId = requireDeviceId(response);
     const reportId = parseIdParameter(request);
     const { id } = parseInput(newConfirmationSchema, request.body);
-    sendReport(response, confirmReport(context, deviceId, { id, reportId }));
+    const result = await enqueueWrite(() => confirmReport(context, deviceId, { id, reportId }));
+    sendReport(response, result);
   });
 
-  router.delete('/:id', (request, response) => {
-    deleteOwnReport(context, requireDeviceId(response), parseIdParameter(request));
+  router.delete('/:id', async (request, response) => {
+    const deviceId = requireDeviceId(response);
+    const reportId = parseIdParameter(request);
+    await enqueueWrite(() => deleteOwnReport(context, deviceId, reportId));
     response.status(204).end();
   });
 

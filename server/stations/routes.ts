@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import {
   fuelTypeSchema,
-  type ListingsReply,
   newStationSchema,
   type StationDetailReply,
   type StationReply,
@@ -11,11 +10,12 @@ import {
 } from '../../domain/contract';
 import { DEFAULT_FUEL_TYPE } from '../../domain/fuel';
 import { toIsoTimestamp } from '../../domain/time';
+import type { EnqueueWrite } from '../db/write-queue';
 import { sendJson, sendReply } from '../http/reply';
 import { getDeviceId, parseIdParameter, requireDeviceId } from '../http/request';
 import { getWriteStatus } from '../idempotency';
 import { parseInput } from '../parse-input';
-import { findListings } from '../prices/listings';
+import { serializeListingsReply } from '../prices/listings';
 import { createNationalMedianCache } from '../prices/national-medians';
 import { coordinatesTextSchema, searchQuerySchema } from '../text-schemas';
 import { addStation, type StationContext } from './add-station';
@@ -26,30 +26,17 @@ import { getStationDetail } from './station-detail';
 const listingsQuerySchema = z.object({ fuelType: fuelTypeSchema });
 const detailQuerySchema = z.object({ fuelType: fuelTypeSchema.default(DEFAULT_FUEL_TYPE) });
 
-/** Embeds `listingsJson` in the reply as it is, because parsing it would dominate the request. */
-function serializeListingsReply(
-  listingsJson: Buffer,
-  otherFields: Omit<ListingsReply, 'listings'>,
-): Buffer {
-  const unclosedObject = JSON.stringify(otherFields).slice(0, -1);
-  return Buffer.concat([
-    Buffer.from(`${unclosedObject},"listings":`),
-    listingsJson,
-    Buffer.from('}'),
-  ]);
-}
-
-export function createStationRouter(context: StationContext): Router {
+export function createStationRouter(context: StationContext, enqueueWrite: EnqueueWrite): Router {
   const { database, clock } = context;
   const { getNationalMedians } = createNationalMedianCache(context);
   const router = Router();
 
   router.get('/', ({ query }, response) => {
     const { fuelType } = parseInput(listingsQuerySchema, query);
-    const { listingsJson, truncated } = findListings(database, fuelType, parseArea(query));
+    const listingsQuery = { ...parseArea(query), fuelType };
     const now = toIsoTimestamp(clock.getNowMs());
     const nationalMedians = getNationalMedians();
-    sendJson(response, serializeListingsReply(listingsJson, { now, nationalMedians, truncated }));
+    sendJson(response, serializeListingsReply(database, listingsQuery, { now, nationalMedians }));
   });
 
   router.get('/search', ({ query }, response) => {
@@ -69,9 +56,10 @@ export function createStationRouter(context: StationContext): Router {
     });
   });
 
-  router.post('/', (request, response) => {
+  router.post('/', async (request, response) => {
     const deviceId = requireDeviceId(response);
-    const result = addStation(context, deviceId, parseInput(newStationSchema, request.body));
+    const newStation = parseInput(newStationSchema, request.body);
+    const result = await enqueueWrite(() => addStation(context, deviceId, newStation));
     response.status(getWriteStatus(result));
     sendReply<StationReply>(response, clock, { station: result.resource });
   });

@@ -22,7 +22,7 @@ export const INITIAL_SCHEMA = `
     device_key    INTEGER REFERENCES devices, -- NULL if imported, or if the device was erased
     created_at_ms INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX stations_by_position ON stations (lat, lng, search_text);
+  CREATE INDEX stations_by_position ON stations (lat, lng);
   CREATE INDEX stations_by_device ON stations (device_key) WHERE device_key IS NOT NULL;
 
   CREATE TABLE price_reports (
@@ -37,12 +37,13 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX price_reports_by_station ON price_reports (station_id, fuel_type, created_at_ms);
   CREATE INDEX price_reports_by_device ON price_reports (device_key, created_at_ms);
 
+  -- Keyed by the report's sequence, so that the confirmations of recent reports share a few pages.
   CREATE TABLE confirmations (
-    report_id     TEXT NOT NULL REFERENCES price_reports (id) ON DELETE CASCADE,
-    device_key    INTEGER NOT NULL REFERENCES devices,
-    id            TEXT NOT NULL UNIQUE,
-    created_at_ms INTEGER NOT NULL,
-    PRIMARY KEY (report_id, device_key)
+    report_sequence INTEGER NOT NULL REFERENCES price_reports ON DELETE CASCADE,
+    device_key      INTEGER NOT NULL REFERENCES devices,
+    id              TEXT NOT NULL UNIQUE,
+    created_at_ms   INTEGER NOT NULL,
+    PRIMARY KEY (report_sequence, device_key)
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX confirmations_by_device ON confirmations (device_key);
 
