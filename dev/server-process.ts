@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 /** Lets a bundle outside the project resolve better-sqlite3. */
-const NODE_PATH = path.join(__dirname, '..', 'node_modules');
+export const NODE_PATH = path.join(__dirname, '..', 'node_modules');
 
 export type ServerProcess = {
   child: ChildProcess;

@@ -1,16 +1,15 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
 
-import { type Info, type Options, parse } from 'csv-parse/sync';
+import { type Info, parse } from 'csv-parse/sync';
 
 import { cleanText } from '../../domain/text';
 
 export const MAX_FILE_MEGABYTES = 20;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const DELIMITERS = [',', ';', '\t'];
-/** The header may follow a title, within this many non-empty rows. */
-const HEADER_SEARCH_ROW_COUNT = 20;
-/** What the decoder substitutes for bytes that are not valid UTF-8. */
-const REPLACEMENT_CHARACTER = '\uFFFD';
+/** The header may follow a title, within this many lines. */
+const HEADER_SEARCH_LINE_COUNT = 50;
 
 const HEADINGS_BY_COLUMN = {
   name: ['name'],
@@ -36,18 +35,17 @@ export type CsvRow = {
 
 type CsvRecord = { record: string[]; info: Info };
 /** `columns` is undefined at the index of each heading that the import ignores. */
-type Header = { delimiter: string; recordNumber: number; columns: (Column | undefined)[] };
+type Header = { delimiter: string; lineIndex: number; columns: (Column | undefined)[] };
 
-function parseRecords(content: Buffer, options: Options): CsvRecord[] {
-  return parse(content, {
-    bom: true,
-    info: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    ...options,
-  }) as unknown as CsvRecord[];
+function readLines(file: string): string[] {
+  const stats = statSync(file);
+  if (!stats.isFile()) throw new Error(`${file} is not a regular file`);
+  if (stats.size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new Error(`${file} has ${stats.size} bytes; the limit is ${MAX_FILE_MEGABYTES} MB`);
+  }
+  const content = readFileSync(file);
+  if (!isUtf8(content)) throw new Error(`${file} is not valid UTF-8; save it as "CSV UTF-8"`);
+  return new TextDecoder().decode(content).split(/\r\n?|\n/);
 }
 
 function findColumn(heading: string): Column | undefined {
@@ -55,21 +53,20 @@ function findColumn(heading: string): Column | undefined {
   return COLUMNS.find((column) => HEADINGS_BY_COLUMN[column].includes(normalizedHeading));
 }
 
-/** The header is the first row that has both coordinate columns under one of the delimiters. */
-function findHeader(content: Buffer): Header {
-  for (const delimiter of DELIMITERS) {
-    const options = { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
-    for (const { record, info } of parseRecords(content, options)) {
-      const columns = record.map(findColumn);
-      if (columns.includes('lat') && columns.includes('lng')) {
-        return { delimiter, recordNumber: info.records, columns };
-      }
+/** The header is the first line that has both coordinate columns under one of the delimiters. */
+function findHeader(lines: readonly string[]): Header {
+  for (const [lineIndex, line] of lines.slice(0, HEADER_SEARCH_LINE_COUNT).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [headings = []] = parse(line, { delimiter, trim: true, skip_records_with_error: true });
+      const columns = headings.map(findColumn);
+      if (columns.includes('lat') && columns.includes('lng'))
+        return { delimiter, lineIndex, columns };
     }
   }
   throw new Error(
     `no header row with a latitude column (${HEADINGS_BY_COLUMN.lat.join(', ')}) ` +
       `and a longitude column (${HEADINGS_BY_COLUMN.lng.join(', ')}); ` +
-      'expected UTF-8 CSV separated by commas, semicolons or tabs',
+      'expected CSV separated by commas, semicolons or tabs',
   );
 }
 
@@ -86,24 +83,25 @@ function toCsvRow({ record, info }: CsvRecord, { columns }: Header): CsvRow {
   columns.forEach((column, index) => {
     if (column) fields[column] = cleanText(record[index] ?? '');
   });
-  if (Object.values(fields).some((text) => text.includes(REPLACEMENT_CHARACTER))) {
-    throw new Error(`line ${info.lines} is not valid UTF-8; save the file as "CSV UTF-8"`);
-  }
   const hasExtraFields = record.slice(columns.length).some((text) => text.trim() !== '');
   return { lineNumber: info.lines, fields, hasExtraFields };
 }
 
 /** Returns the rows below the header. Throws an error that names the cause if `file` is unusable. */
 export function readStationCsv(file: string): CsvRow[] {
-  const stats = statSync(file);
-  if (!stats.isFile()) throw new Error(`${file} is not a regular file`);
-  if (stats.size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new Error(`${file} has ${stats.size} bytes; the limit is ${MAX_FILE_MEGABYTES} MB`);
-  }
-
-  const content = readFileSync(file);
-  const header = findHeader(content);
+  const lines = readLines(file);
+  const header = findHeader(lines);
   assertUniqueColumns(header);
-  const options = { delimiter: header.delimiter, from: header.recordNumber + 1 };
-  return parseRecords(content, options).map((record) => toCsvRow(record, header));
+
+  // Blanking the title and the header keeps the parser's line numbers equal to the file's.
+  const dataText = lines.fill('', 0, header.lineIndex + 1).join('\n');
+  const records = parse(dataText, {
+    delimiter: header.delimiter,
+    info: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    trim: true,
+  }) as unknown as CsvRecord[];
+  return records.map((record) => toCsvRow(record, header));
 }
