@@ -6,7 +6,9 @@ import expressStaticGzip from 'express-static-gzip';
 /** Expo puts a content hash in the name of every file under these directories. */
 const HASHED_ASSET_PATH = /^\/(_expo|assets)\//;
 
-function setCacheControl(response: Response): void {
+function setFileHeaders(response: Response, file: string): void {
+  // express-static-gzip sets the type "false" for an unregistered extension, such as .pbf.
+  response.type(path.extname(file.replace(/\.(br|gz)$/, '')));
   const isImmutable = HASHED_ASSET_PATH.test(response.req.path);
   response.setHeader(
     'Cache-Control',
@@ -45,7 +47,7 @@ export function createWebAppRouter(webDirectory: string): Router {
       index: false,
       serveStatic: {
         redirect: false,
-        setHeaders: (response) => setCacheControl(response as Response),
+        setHeaders: (response, file) => setFileHeaders(response as Response, file),
       },
     }),
   );
