@@ -26,7 +26,10 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     setupFiles: ['<rootDir>/test/app/setup.tsx'],
-    transform: { '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     // Under the React Native export condition, axios uses an XMLHttpRequest that Jest lacks.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

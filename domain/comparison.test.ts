@@ -44,6 +44,13 @@ describe('the cheapest since a price change', () => {
     expect(cheapestSinceChange.map(({ price }) => price.priceCents)).toEqual([3000, 3010, 3020]);
   });
 
+  test('is empty when the same three already hold the first ranks', () => {
+    const newPrices = Array.from({ length: 12 }, (_, index) => ({ priceCents: 3000 + 10 * index }));
+    const oldPrice = { priceCents: 3055, ageMs: 4 * MS_PER_DAY };
+    const comparison = compareListings(buildAssessedListings([...newPrices, oldPrice]));
+    expect(comparison.cheapestSinceChange).toEqual([]);
+  });
+
   test('is empty when the top ten holds every newer price', () => {
     expect(compareAfterRise(6).cheapestSinceChange).toEqual([]);
   });

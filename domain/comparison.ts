@@ -25,20 +25,24 @@ export type Comparison = {
 const isBeforeChange = ({ price }: PricedListing): boolean => price.doubt === 'beforePriceChange';
 const isSinceChange = (listing: PricedListing): boolean => !isBeforeChange(listing);
 
+function selectCheapestSinceChange(ranked: readonly PricedListing[]): PricedListing[] {
+  const hasDisplacedPrices = ranked.slice(TOP_COUNT).some(isSinceChange);
+  // If they hold the first ranks already, listing them again would only repeat those rows.
+  const areAlreadyOnTop = ranked.slice(0, SINCE_CHANGE_COUNT).every(isSinceChange);
+  if (!hasDisplacedPrices || areAlreadyOnTop) return [];
+  return ranked.filter(isSinceChange).slice(0, SINCE_CHANGE_COUNT);
+}
+
 /** Compares `listings`, which are those of one fuel within the search radius. */
 export function compareListings(listings: readonly AssessedListing[]): Comparison {
   const ranked = sortPricedListings(listings.filter(hasRecentPrice), 'price');
   const topTen = ranked.slice(0, TOP_COUNT);
   const trusted = ranked.filter(({ price }) => price.doubt === null);
   const frontier = computeFrontier(trusted);
-  const hasDisplacedPrices =
-    topTen.some(isBeforeChange) && ranked.slice(TOP_COUNT).some(isSinceChange);
   return {
     ranked,
     topTen,
-    cheapestSinceChange: hasDisplacedPrices
-      ? ranked.filter(isSinceChange).slice(0, SINCE_CHANGE_COUNT)
-      : [],
+    cheapestSinceChange: selectCheapestSinceChange(ranked),
     typicalCents: computeMedianCents(trusted.map(({ price }) => price.priceCents)),
     frontier,
     isMostlyBeforeChange: ranked.filter(isBeforeChange).length > ranked.length / 2,

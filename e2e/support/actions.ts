@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { TestServer } from '../../dev/test-server';
 import type { Station } from '../../domain/contract';
 import type { Coordinates } from '../../domain/geo';
 import { COLORS, type ColorName } from '../../src/theme/colors';
@@ -89,4 +90,20 @@ export async function expectTextColor(locator: Locator, colorName: ColorName) {
 /** Leaves the requests that match `url` unanswered. */
 export async function stallRequests(page: Page, url: string | RegExp = '**/api/**') {
   await page.route(url, () => undefined);
+}
+
+/** Returns an array that collects the API requests from now on, as "GET /stations?…". */
+export function recordApiRequests(page: Page) {
+  const requests: string[] = [];
+  page.on('request', (request) => {
+    const [, apiPath] = request.url().split('/api/v1');
+    if (apiPath) requests.push(`${request.method()} ${apiPath}`);
+  });
+  return requests;
+}
+
+/** Advances the server's clock and the page's, which the test must have installed. */
+export async function advanceClocks(page: Page, server: TestServer, durationMs: number) {
+  server.clock.advanceMs(durationMs);
+  await page.clock.fastForward(durationMs);
 }

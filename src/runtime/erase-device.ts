@@ -2,11 +2,13 @@ import { clearCaches } from '../cache/update-cache';
 import { POSITION_STORE } from '../store/position';
 import type { Runtime } from './runtime';
 
-async function resetLocalData({ stores, queryClient, createId }: Runtime): Promise<void> {
+async function resetLocalData({ stores, queryClient, clock, createId }: Runtime): Promise<void> {
   const cancellation = queryClient.cancelQueries();
   clearCaches(stores);
   await Promise.all([
     cancellation,
+    // A new ID has no reports, so the empty list is current.
+    stores.reportCache.setState({ ownReportsFetchedAtMs: clock.getNowMs() }),
     stores.position.setState(POSITION_STORE.initialState),
     stores.settings.setState({ deviceId: createId(), centre: null, lastReportedFuelType: null }),
   ]);

@@ -41,12 +41,9 @@ export function formatPriceSubject({ fuelType, priceCents, station }: PriceSubje
 export function formatShareText(station: Station, report: Report, nowMs: number): string {
   const address = hasGenericName(station) ? formatAddress(station) : '';
   const stationName = address ? `${station.name} (${address})` : station.name;
-  const clauses = [
-    `${FUEL_NAMES[report.fuelType]} ${formatPrice(report.priceCents)}/L at ${stationName}`,
-    `reported ${formatAge(nowMs - Date.parse(report.reportedAt))}`,
-  ];
-  if (report.confirmations > 0) {
-    clauses.push(`confirmed ${formatAge(nowMs - Date.parse(report.lastActivityAt))}`);
-  }
-  return clauses.join(', ');
+  const price = `${FUEL_NAMES[report.fuelType]} ${formatPrice(report.priceCents)}/L`;
+  const reportAge = formatAge(nowMs - Date.parse(report.reportedAt));
+  const activityAge = formatAge(nowMs - Date.parse(report.lastActivityAt));
+  const confirmation = activityAge === reportAge ? '' : `, confirmed ${activityAge}`;
+  return `${price} at ${stationName}, reported ${reportAge}${confirmation}`;
 }

@@ -43,13 +43,10 @@ export function hasGenericName({ name, brand }: Station): boolean {
   );
 }
 
-/** Formats as "Engen · 14 Acacia Road, Randburg · 2.6 km north". */
+/** Formats as "Engen · 14 Acacia Road, Randburg", with "2.6 km north" on a second line. */
 export function describeStation(station: Station, origin: Coordinates | null): string {
-  return joinDetails([
-    formatBrand(station),
-    formatAddress(station),
-    origin && formatOffset(origin, station),
-  ]);
+  const identity = joinDetails([formatBrand(station), formatAddress(station)]);
+  return [identity, origin && formatOffset(origin, station)].filter(Boolean).join('\n');
 }
 
 /** Formats as "Engen · 2.6 km north", with the street or town where the name is generic. */
@@ -61,7 +58,7 @@ export function describeStationBriefly(station: Station, origin: Coordinates | n
   ]);
 }
 
-/** Formats as "Engen · Randburg · 2.6 km north", with the street where the name is generic. */
+/** Formats as `describeStation` does, with the street only where the name is generic. */
 export function describeStationWithTown(station: Station, origin: Coordinates | null): string {
   return describeStation(hasGenericName(station) ? station : { ...station, address: null }, origin);
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,8 +19,8 @@ import { ChoiceChips } from '../ui/choice-chips';
 import { PanelRow } from '../ui/panel';
 import { RoundButton } from '../ui/round-button';
 import { Screen, ScreenHeader } from '../ui/screen';
+import { ScreenList } from '../ui/screen-list';
 import { Section } from '../ui/section';
-import { FIXED_SCROLL_OFFSET, useScrollProps } from '../ui/use-scroll-props';
 
 const SORT_LABELS: Record<SortOrder, string> = {
   price: 'Price',
@@ -69,12 +68,13 @@ export function ListScreen(): ReactNode {
         <FiltersButton label={area?.kind === 'box' ? 'Map area' : undefined} />
         <RoundButton icon="search" accessibleName="Search" onPress={openSearch} />
       </ScreenHeader>
-      <FlashList
-        {...useScrollProps(result.reload)}
+      <ScreenList
+        // A new search starts at the top of its list.
+        key={`${fuelType} ${origin?.lat} ${origin?.lng}`}
+        reload={result.reload}
         data={listings}
         keyExtractor={({ station }) => station.id}
         getItemType={({ price }) => (price ? 'priced' : 'unpriced')}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <>

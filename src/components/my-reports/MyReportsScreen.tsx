@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,9 +10,9 @@ import { EmptyState } from '../ui/empty-state';
 import { Notice } from '../ui/notice';
 import { PanelRow } from '../ui/panel';
 import { Screen, ScreenHeader } from '../ui/screen';
+import { ScreenList } from '../ui/screen-list';
 import { Section } from '../ui/section';
 import { SkeletonRows } from '../ui/skeleton-rows';
-import { FIXED_SCROLL_OFFSET, useScrollProps } from '../ui/use-scroll-props';
 import { OutboxPanels } from './OutboxPanels';
 import { OwnReportRow } from './OwnReportRow';
 import { PrivacyPanel } from './PrivacyPanel';
@@ -53,11 +52,10 @@ export function MyReportsScreen(): ReactNode {
   return (
     <Screen pageTitle="My reports">
       <ScreenHeader title="My reports" />
-      <FlashList
-        {...useScrollProps(ownReports.reload)}
+      <ScreenList
+        reload={ownReports.reload}
         data={reports}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         onEndReached={ownReports.loadNextPage}
         ListHeaderComponent={
           <View className="gap-3">

@@ -28,9 +28,9 @@ const PRIVACY_FACTS = [
 ];
 
 const DATA_CREDITS = [
-  'Stations and border: © OpenStreetMap contributors, ODbL.',
-  'Towns: GeoNames and SimpleMaps, CC BY 4.0.',
-  'Map: Natural Earth, public domain.',
+  'Stations, border and coastline: © OpenStreetMap contributors, ODbL.',
+  'Towns: adapted from GeoNames, CC BY 4.0.',
+  'Roads, rivers and provinces: Natural Earth, public domain.',
   'Type: Inter, SIL Open Font License.',
 ];
 

@@ -3,7 +3,6 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { formatAmount, formatPrice } from '../../../domain/money';
-import { useColors } from '../../theme/useTheme';
 import { AppText, TABULAR_FIGURES } from '../ui/app-text';
 import { FieldError } from '../ui/text-field';
 import { compareWithReference } from './reference-price';
@@ -26,7 +25,6 @@ function describeEntry({ priceText, priceCents, reference }: ReportFormState): s
 }
 
 export function PriceInput({ form }: { form: ReportFormState }): ReactNode {
-  const colors = useColors();
   const input = useRef<TextInput>(null);
   const focusInput = useCallback(() => input.current?.focus(), []);
   // `autoFocus` covers mounting, and this covers the return from Add station.
@@ -55,8 +53,7 @@ export function PriceInput({ form }: { form: ReportFormState }): ReactNode {
           maxLength={MAX_TEXT_LENGTH}
           allowFontScaling={false}
           placeholder="00.00"
-          placeholderTextColor={colors.greyDot}
-          className={`h-[72px] w-[160px] p-0 text-text web:outline-none ${FIGURE_CLASSES}`}
+          className={`h-[72px] w-[160px] p-0 text-text placeholder:text-greyDot web:outline-none ${FIGURE_CLASSES}`}
           style={TABULAR_FIGURES}
         />
         <AppText aria-hidden color="muted" className="pt-5">

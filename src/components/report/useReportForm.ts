@@ -82,8 +82,8 @@ export function useReportForm(
     router.dismissTo({ pathname: '/station/[id]', params: { id: subject.station.id, fuelType } });
     showToast(
       outcome.status === 'stored'
-        ? 'Thanks! Other drivers can see your price.'
-        : "Thanks! We'll send it when there's signal.",
+        ? 'Thanks! Your price is live.'
+        : "Thanks! It's saved until you have signal.",
       {
         label: 'Undo',
         onPress: () => outbox.deleteReport(outcome.writeId, subject).catch(showStorageError),

@@ -46,7 +46,9 @@ type PriceTileProps = { report: Report; isSelected: boolean; onSelect(): void; o
 export function PriceTile({ report, isSelected, onSelect, onConfirm }: PriceTileProps): ReactNode {
   const price = { ...report, ...assessPrice(report, useAssessmentContext(report.fuelType)) };
   const isPending = usePendingReportIds().has(report.id);
-  const isFullWidth = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  // That doubt's label is too long for half a row.
+  const isFullWidth = hasLargeText || price.doubt === 'beforePriceChange';
   return (
     <View
       role="group"

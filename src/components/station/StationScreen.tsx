@@ -95,7 +95,9 @@ export function StationScreen({ stationId, requestedFuelType }: StationScreenPro
             <ReportHistory reports={reports} fuelType={fuelType} />
           </View>
         ) : (
-          <MissingStation detail={detail} />
+          <View className="pt-2">
+            <MissingStation detail={detail} />
+          </View>
         )}
       </ScrollView>
     </Screen>

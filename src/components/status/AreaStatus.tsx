@@ -32,7 +32,7 @@ export function EmptyArea({ result }: AreaStatusProps): ReactNode {
       <EmptyState
         icon="pricetag-outline"
         title="No prices here yet. Be the first to report"
-        message="It takes two taps at the pump, and there's no signup."
+        message="Two taps at the pump, and no signup."
       >
         <ActionButton label="Report a price" variant="tonal" icon="add" onPress={openReportForm} />
       </EmptyState>

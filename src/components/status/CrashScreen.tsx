@@ -14,7 +14,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <View role="main" className="flex-1 justify-center bg-page p-4">
       <View className="gap-3" style={CENTRED_COLUMN}>
-        <AppText role="heading" variant="title" className="text-center">
+        <AppText role="heading" aria-level={1} variant="title" className="text-center">
           Gooivol
         </AppText>
         <EmptyState

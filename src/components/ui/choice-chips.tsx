@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './app-text';
+import { Checkable } from './checkable';
 
 type ChoiceChipsProps<Value> = {
   accessibleName: string;
@@ -29,17 +30,17 @@ export function ChoiceChips<Value extends string | number>({
       className={`flex-row gap-2 ${isSingleRow ? '' : 'flex-wrap'}`}
     >
       {options.map((option) => (
-        <Pressable
+        <Checkable
           key={option}
           role="radio"
-          aria-checked={option === selected}
+          isChecked={option === selected}
           onPress={() => onSelect(option)}
           className={`min-h-11 grow items-center justify-center rounded-full px-4 py-1 active:opacity-60 ${option === selected ? 'bg-text' : 'bg-card'}`}
         >
           <AppText variant="detailMedium" color={option === selected ? 'page' : 'text'}>
             {getLabel(option)}
           </AppText>
-        </Pressable>
+        </Checkable>
       ))}
     </View>
   );

@@ -25,7 +25,7 @@ type ScreenHeaderProps = { title: string; children?: ReactNode };
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-end gap-2 px-4 pb-2 pt-3">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-2 px-4 pb-2 pt-3">
       <AppText role="heading" aria-level={1} variant="title" className="shrink grow">
         {title}
       </AppText>

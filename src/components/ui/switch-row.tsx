@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './app-text';
+import { Checkable } from './checkable';
 
 type SwitchRowProps = { label: string; hint: string; isOn: boolean; onChange(isOn: boolean): void };
 
 /** The whole row is the switch, because React Native's `Switch` is smaller than a 44 px target. */
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
   return (
-    <Pressable
+    <Checkable
       role="switch"
-      aria-checked={isOn}
+      isChecked={isOn}
       onPress={() => onChange(!isOn)}
       className="flex-row items-center gap-3 rounded-xl bg-card px-4 py-3 active:opacity-60"
     >
@@ -25,6 +26,6 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
       >
         <View className="h-6 w-6 rounded-full bg-card" />
       </View>
-    </Pressable>
+    </Checkable>
   );
 }

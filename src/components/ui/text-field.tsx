@@ -1,7 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useColors } from '../../theme/useTheme';
 import { AppText } from './app-text';
 import { useAnnouncement } from './use-announcement';
 
@@ -19,7 +18,6 @@ export function TextField({
   className = '',
   ...props
 }: TextFieldProps): ReactNode {
-  const colors = useColors();
   return (
     <View className={`gap-1 ${className}`}>
       <AppText variant="detailMedium" color="muted" className="px-1">
@@ -28,8 +26,7 @@ export function TextField({
       <InputComponent
         {...props}
         aria-label={label}
-        placeholderTextColor={colors.grey}
-        className={`min-h-13 rounded-xl border-2 bg-card px-4 font-regular text-[1.0625rem] text-text web:outline-none ${error ? 'border-red' : 'border-card focus:border-accent'}`}
+        className={`min-h-13 rounded-xl border-2 bg-card px-4 font-regular text-[1.0625rem] text-text placeholder:text-grey web:outline-none ${error ? 'border-red' : 'border-card focus:border-accent'}`}
       />
       {error ? <FieldError message={error} /> : null}
     </View>

@@ -5,9 +5,6 @@ import { useIsOnline } from '../../hooks/useLoadState';
 import { useBottomClearance } from '../../theme/layout';
 import { useColors } from '../../theme/useTheme';
 
-/** By default, FlashList would scroll to follow the first visible row when the order changes. */
-export const FIXED_SCROLL_OFFSET = { disabled: true };
-
 type ScrollProps = Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'>;
 
 /** Returns the props of a screen's scroller: gutters, room for the tab bar, and pull to refresh. */
