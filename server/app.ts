@@ -44,6 +44,8 @@ function createApiRouter(options: AppOptions): Router {
 export function createApp(options: AppOptions): Express {
   const { logger, trustedProxyCount, webDirectory } = options;
   const app = express();
+  // Otherwise Express's fallback error handler puts stack traces in replies.
+  app.set('env', 'production');
   app.use(createSecurityHeaders());
   // A load balancer probes this directly, so it precedes the HTTPS check and the address limits.
   app.get(`${API_BASE_PATH}/health`, createHealthHandler(options));

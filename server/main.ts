@@ -4,7 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import path from 'node:path';
 
-import { type Logger, pino, stdTimeFunctions } from 'pino';
+import { destination, type Logger, pino, stdTimeFunctions } from 'pino';
 
 import { createApp } from './app';
 import { openDatabase } from './db/database';
@@ -18,6 +18,14 @@ const WEB_DIRECTORY = path.join(__dirname, '..', 'web');
 const SHUTDOWN_TIMEOUT_MS = 8000;
 /** Above the 60 s idle timeout of common proxies, so that the proxy closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const MAX_UNWRITTEN_LOG_BYTES = 10_000_000;
+
+function createLogger(): Logger {
+  const stdout = destination({ sync: true, maxLength: MAX_UNWRITTEN_LOG_BYTES });
+  // A full disk must not stop the server. Unwritten lines are buffered and retried with the next.
+  stdout.on('error', () => undefined);
+  return pino({ timestamp: stdTimeFunctions.isoTime }, stdout);
+}
 
 function createListener(tlsFiles: Settings['tlsFiles']): http.Server {
   const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
@@ -55,7 +63,11 @@ async function runServer(logger: Logger): Promise<void> {
   logger.info('stopped');
 }
 
-runServer(pino({ timestamp: stdTimeFunctions.isoTime })).catch((error: Error) => {
-  console.error(`Cannot start the server. ${error.message}`);
-  process.exit(1);
-});
+runServer(createLogger()).then(
+  // A connection that outlasts the shutdown timeout would keep the process alive.
+  () => process.exit(0),
+  (error: Error) => {
+    console.error(`Cannot start the server. ${error.message}`);
+    process.exit(1);
+  },
+);

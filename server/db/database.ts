@@ -7,6 +7,8 @@ export type Database = Sqlite.Database;
 
 /** Waiting for a lock blocks the event loop, so the default is short. */
 const DEFAULT_BUSY_TIMEOUT_MS = 250;
+/** Holds the stations and one fuel's current prices. The operating system caches the rest. */
+const PAGE_CACHE_KIB = 8000;
 
 function listPendingMigrations(database: Database): readonly string[] {
   const schemaVersion = database.pragma('user_version', { simple: true }) as number;
@@ -48,6 +50,7 @@ export function openDatabase(path: string, busyTimeoutMs = DEFAULT_BUSY_TIMEOUT_
     database.pragma('secure_delete = ON');
     // Keeps savepoint journals and sorts, which hold copies of rows, out of temporary files.
     database.pragma('temp_store = MEMORY');
+    database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
     defineSqlFunctions(database);
     if (isOutdated) runMigrations(database);
     return database;

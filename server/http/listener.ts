@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const IDLE_POLL_INTERVAL_MS = 50;
 
@@ -14,12 +15,10 @@ export async function startListening(
   return server.address() as AddressInfo;
 }
 
-/** Stops accepting connections, and gives the requests in flight `timeoutMs` to finish. */
+/** Stops accepting connections, and waits up to `timeoutMs` for the requests in flight. */
 export async function stopListening(server: Server, timeoutMs: number): Promise<void> {
   // close() drops only the connections that are idle when it is called.
   const idlePoll = setInterval(() => server.closeIdleConnections(), IDLE_POLL_INTERVAL_MS);
-  const timeout = setTimeout(() => server.closeAllConnections(), timeoutMs);
-  await once(server.close(), 'close');
+  await Promise.race([once(server.close(), 'close'), sleep(timeoutMs, undefined, { ref: false })]);
   clearInterval(idlePoll);
-  clearTimeout(timeout);
 }

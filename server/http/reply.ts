@@ -6,17 +6,11 @@ import { type Clock, toIsoTimestamp } from '../../domain/time';
 
 /** A smaller body fits in one packet uncompressed. */
 const MIN_COMPRESSED_BYTES = 1024;
-/** Holds a typical compressed reply in one allocation. */
-const CHUNK_BYTES = 64 * 1024;
 
 // In order of preference. Higher settings double the CPU time to save a few percent of the bytes.
 const COMPRESSORS: Record<string, (content: Buffer) => Buffer> = {
-  br: (content) =>
-    brotliCompressSync(content, {
-      chunkSize: CHUNK_BYTES,
-      params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
-    }),
-  gzip: (content) => gzipSync(content, { chunkSize: CHUNK_BYTES, level: 3, windowBits: 14 }),
+  br: (content) => brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
+  gzip: (content) => gzipSync(content, { level: 3, windowBits: 14 }),
 };
 
 /** One synchronous call costs less CPU than a streaming middleware. */
