@@ -1,3 +1,4 @@
+import { waitForMap } from '../map/actions';
 import {
   denyLocation,
   getButton,
@@ -24,7 +25,7 @@ async function typeStationName({ page, server }, name) {
   await page.goto('/add-station');
   await page.getByRole('textbox', { name: 'Station name' }).fill(name);
   await waitForText(page, 'from you');
-  await page.waitForLoadState('networkidle');
+  await waitForMap(page);
 }
 
 export const REPORTING_STATES = {

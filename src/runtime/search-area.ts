@@ -24,11 +24,10 @@ export function reloadSearchArea(runtime: Runtime): void {
 /** Moves the search to the device's position. Without a fix, the search stays where it is. */
 export async function searchNearDevice(runtime: Runtime): Promise<void> {
   const { settings, position } = runtime.stores;
-  const previousCentre = settings.getState().centre;
   position.setState({ status: 'locating' });
   const result = await requestFix(runtime);
-  const wasTownChosenMeanwhile = settings.getState().centre !== previousCentre;
-  if (wasTownChosenMeanwhile) return;
+  // Choosing a town or a map area resets the status, and takes precedence over this request.
+  if (position.getState().status !== 'locating') return;
   if (!('fix' in result)) {
     position.setState({ status: result.status });
     return;

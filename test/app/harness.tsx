@@ -65,10 +65,7 @@ export function setUpPhone() {
     phone.seeder = createSeeder({ ...phone.server, towns: TEST_TOWNS });
   });
 
-  afterEach(async () => {
-    screen.unmount();
-    await phone.server.close();
-  });
+  afterEach(() => phone.server.close());
 
   return phone;
 }
