@@ -12,12 +12,9 @@ import type { CameraTarget } from './camera';
 import { loadCanvas } from './canvas/load-canvas';
 import type { LoadedCanvas, MapCanvasProps, MapController, MapPress } from './canvas/types';
 import { createBaseStyle } from './style/base-style';
-import { createPointLayers } from './style/point-layers';
+import { createFeatureLayers } from './style/feature-layers';
 
-type MapContentProps = Pick<
-  MapCanvasProps,
-  'accessibleName' | 'points' | 'draggablePin' | 'hasScaleBar'
-> & {
+type MapContentProps = Pick<MapCanvasProps, 'accessibleName' | 'features' | 'draggablePin'> & {
   /** The camera starts here, and moves whenever this is a different object. */
   target: CameraTarget;
   onPress(press: MapPress, map: MapController): void;
@@ -31,7 +28,6 @@ type BaseMapProps = MapContentProps & {
 
 /** The bundled map, with its loading and failure states. It fills its parent. */
 export function BaseMap({ failureAdvice, ...contentProps }: BaseMapProps): ReactNode {
-  const themeName = useThemeName();
   const [hasCanvasFailed, setHasCanvasFailed] = useState(false);
   const canvas = useQuery({
     queryKey: ['mapCanvas'],
@@ -43,7 +39,7 @@ export function BaseMap({ failureAdvice, ...contentProps }: BaseMapProps): React
 
   function retryLoading(): void {
     setHasCanvasFailed(false);
-    void canvas.refetch();
+    if (canvas.isError) void canvas.refetch();
   }
 
   if (canvas.isError || hasCanvasFailed) {
@@ -57,13 +53,7 @@ export function BaseMap({ failureAdvice, ...contentProps }: BaseMapProps): React
   }
   if (!canvas.data) return <LoadingIndicator />;
   return (
-    <MapContent
-      // Android drops the draggable pin's image when the style changes.
-      key={themeName}
-      {...contentProps}
-      {...canvas.data}
-      onLoadError={() => setHasCanvasFailed(true)}
-    />
+    <MapContent {...contentProps} {...canvas.data} onLoadError={() => setHasCanvasFailed(true)} />
   );
 }
 
@@ -78,7 +68,7 @@ function MapContent({
   const themeName = useThemeName();
   const colors = useColors();
   const baseStyle = useMemo(() => createBaseStyle(themeName, assetUrls), [themeName, assetUrls]);
-  const pointLayers = useMemo(() => createPointLayers(colors), [colors]);
+  const featureLayers = useMemo(() => createFeatureLayers(colors), [colors]);
   const [map, setMap] = useState<MapController | null>(null);
 
   // A screen that is out of focus has no size to fit `target` into.
@@ -95,7 +85,7 @@ function MapContent({
       <MapCanvas
         {...canvasProps}
         baseStyle={baseStyle}
-        pointLayers={pointLayers}
+        featureLayers={featureLayers}
         initialTarget={target}
         onPress={(press) => map && onPress(press, map)}
         onLoad={setMap}

@@ -1,19 +1,20 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import type { Station } from '../../../domain/contract';
-import { computeBoundingBox, computeBoxCentre, type Coordinates } from '../../../domain/geo';
+import { computeBoxCentre, type Coordinates } from '../../../domain/geo';
 import { useColors } from '../../theme/useTheme';
 import { RoundButton } from '../ui/round-button';
 import { BaseMap } from './BaseMap';
-import { NO_PADDING, type CameraTarget } from './camera';
+import type { CameraTarget } from './camera';
 import { DataCredit } from './DataCredit';
 import { Overlay } from './Overlay';
-import { collectPoints, createLandmarkPoints } from './points';
+import { createPickerFeatures } from './features';
 import { ZoomButtons } from './ZoomButtons';
 
-const FORECOURT_RADIUS_KM = 0.2;
+/** About a metre to the pixel. */
+const FORECOURT_ZOOM = 16;
 /** Without a fix, the pin starts at a town's centre, and the station may be anywhere in the town. */
-const TOWN_RADIUS_KM = 2;
+const TOWN_ZOOM = 12.5;
 
 type PinPickerProps = {
   pin: Coordinates;
@@ -22,15 +23,15 @@ type PinPickerProps = {
   onMovePin(pin: Coordinates): void;
 };
 
-function createPinTarget({ lat, lng }: Coordinates, fix: Coordinates | null): CameraTarget {
-  const radiusKm = fix ? FORECOURT_RADIUS_KM : TOWN_RADIUS_KM;
-  return { bounds: computeBoundingBox({ lat, lng, radiusKm }), padding: NO_PADDING };
+/** Uses a zoom level, not bounds: the map may have no height while the keyboard is open. */
+function createPinTarget(pin: Coordinates, fix: Coordinates | null): CameraTarget {
+  return { centre: pin, zoom: fix ? FORECOURT_ZOOM : TOWN_ZOOM };
 }
 
 export function PinPicker({ pin, fix, stations, onMovePin }: PinPickerProps): ReactNode {
   const colors = useColors();
-  const points = useMemo(
-    () => collectPoints(createLandmarkPoints(stations, colors), fix),
+  const features = useMemo(
+    () => createPickerFeatures(stations, fix, colors),
     [stations, colors, fix],
   );
 
@@ -51,9 +52,8 @@ export function PinPicker({ pin, fix, stations, onMovePin }: PinPickerProps): Re
     <BaseMap
       accessibleName="Map of the station's position"
       failureAdvice="You can still add the station that you're standing at."
-      hasScaleBar
       target={target}
-      points={points}
+      features={features}
       draggablePin={{ position: pin, onDragEnd: movePin }}
       onPress={({ position }) => movePin(position)}
       renderControls={(map) => (

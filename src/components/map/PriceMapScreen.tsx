@@ -16,7 +16,7 @@ import { findPressedStationId } from './hit-test';
 import { MapNotices } from './MapNotices';
 import { MapToolbar, NearMeButton, TOOLBAR_HEIGHT } from './MapToolbar';
 import { Overlay } from './Overlay';
-import { collectPoints, createListingPoints } from './points';
+import { createPriceFeatures } from './features';
 import { SelectedListing } from './SelectedListing';
 import { PRICE_PIN } from './style/bundled-data';
 import { ZoomButtons } from './ZoomButtons';
@@ -32,8 +32,8 @@ export function PriceMapScreen(): ReactNode {
 
   const [selectedStationId, setSelectedStationId] = useState<string | null>(null);
   const selectedListing = listings.find(({ station }) => station.id === selectedStationId);
-  const points = useMemo(
-    () => collectPoints(createListingPoints(listings, selectedStationId, colors), lastFix),
+  const features = useMemo(
+    () => createPriceFeatures({ listings, selectedStationId, fix: lastFix, colors }),
     [listings, selectedStationId, colors, lastFix],
   );
 
@@ -56,7 +56,7 @@ export function PriceMapScreen(): ReactNode {
         accessibleName="Map of prices. List has the same stations."
         failureAdvice="List has the same stations."
         target={target}
-        points={points}
+        features={features}
         onPress={async (press, map) => setSelectedStationId(await findPressedStationId(map, press))}
         renderControls={(map) => (
           <Overlay className="absolute inset-x-0 gap-2" style={{ top, bottom }}>
@@ -65,8 +65,13 @@ export function PriceMapScreen(): ReactNode {
               <MapNotices result={result} />
             </Overlay>
             <Overlay className="flex-1 items-end justify-end gap-2 px-4">
-              <ZoomButtons map={map} />
-              <NearMeButton />
+              {/* A small screen has no room for both these buttons and the card. */}
+              {!selectedListing && (
+                <>
+                  <ZoomButtons map={map} />
+                  <NearMeButton />
+                </>
+              )}
             </Overlay>
             <Overlay className="gap-2 px-4" style={CENTRED_COLUMN}>
               <DataCredit />

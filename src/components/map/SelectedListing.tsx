@@ -22,7 +22,7 @@ export function SelectedListing({ listing, origin, onClose }: SelectedListingPro
     <Panel
       role="region"
       aria-label="Selected station"
-      className="px-4 pb-3"
+      className="border border-line px-4 pb-3"
       style={FLOATING_SHADOW}
     >
       <ListingRow listing={listing} subtitle={describeStationWithTown(listing.station, origin)} />

@@ -2,8 +2,8 @@ import { computeDistanceKm } from '../../../domain/geo';
 import { compareByDistance } from '../../../domain/ranking';
 import type { MapController, MapPress } from './canvas/types';
 import { toCoordinates, type LngLat } from './geometry';
-import type { StationPoint } from './points';
-import { PRICE_PINS_LAYER_ID, STATION_DOTS_LAYER_ID } from './style/point-layers';
+import type { StationFeature } from './features';
+import { PRICE_PINS_LAYER_ID, STATION_DOTS_LAYER_ID } from './style/feature-layers';
 
 /** A price pin is a 44 px target already, and a dot needs this margin to become one. */
 const PIN_MARGIN_PX = 1;
@@ -15,11 +15,11 @@ export async function findPressedStationId(
   { position, pixel: [x, y] }: MapPress,
 ): Promise<string | null> {
   async function findNearestId(layerId: string, marginPx: number): Promise<string | null> {
-    const points = (await map.queryFeatures(layerId, [
+    const features = (await map.queryFeatures(layerId, [
       [x - marginPx, y - marginPx],
       [x + marginPx, y + marginPx],
-    ])) as StationPoint[];
-    const [nearest] = points
+    ])) as StationFeature[];
+    const [nearest] = features
       .map(({ geometry, properties }) => ({
         stationId: properties.stationId,
         distanceKm: computeDistanceKm(position, toCoordinates(geometry.coordinates as LngLat)),

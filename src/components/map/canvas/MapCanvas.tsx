@@ -6,24 +6,37 @@ import {
   Map,
   ViewAnnotation,
   type CameraRef,
+  type InitialViewState,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
 import { useRef, type ReactNode } from 'react';
 
-import { CAMERA_DURATION_MS, COUNTRY_BOUNDS, MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { useThemeName } from '../../../theme/useTheme';
+import {
+  CAMERA_DURATION_MS,
+  COUNTRY_BOUNDS,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type CameraTarget,
+} from '../camera';
 import { toBoundingBox, toCoordinates, toLngLat, toLngLatBounds } from '../geometry';
-import { POINTS_SOURCE_ID, PRICE_PIN_IMAGE_ID } from '../style/point-layers';
+import { FEATURE_SOURCE_ID, PRICE_PIN_IMAGE_ID } from '../style/feature-layers';
 import { PRICE_PIN_MODULE } from './asset-modules';
 import { PinMarker } from './PinMarker';
 import type { MapCanvasProps, MapController } from './types';
 
 const IMAGES = { [PRICE_PIN_IMAGE_ID]: { source: PRICE_PIN_MODULE, sdf: true } };
 
+function toViewState(target: CameraTarget): InitialViewState {
+  return 'bounds' in target
+    ? { bounds: toLngLatBounds(target.bounds), padding: target.padding }
+    : { center: toLngLat(target.centre), zoom: target.zoom };
+}
+
 function createController(map: MapRef, camera: CameraRef): MapController {
   const animation = { duration: CAMERA_DURATION_MS, easing: 'ease' } as const;
   return {
-    moveCamera: ({ bounds, padding }) =>
-      camera.fitBounds(toLngLatBounds(bounds), { padding, ...animation }),
+    moveCamera: (target) => camera.setStop({ ...toViewState(target), ...animation }),
     zoomBy: async (levelCount) => camera.zoomTo((await map.getZoom()) + levelCount, animation),
     getVisibleBounds: async () => toBoundingBox(await map.getBounds()),
     queryFeatures: (layerId, box) => map.queryRenderedFeatures(box, { layers: [layerId] }),
@@ -32,6 +45,7 @@ function createController(map: MapRef, camera: CameraRef): MapController {
 
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { initialTarget, draggablePin } = props;
+  const themeName = useThemeName();
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
 
@@ -43,6 +57,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
   return (
     <Map
+      // Remounts, because Android does not restore the draggable pin's image in a new style.
+      key={themeName}
       ref={mapRef}
       accessibilityLabel={props.accessibleName}
       mapStyle={props.baseStyle}
@@ -52,7 +68,6 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       touchPitch={false}
       logo={false}
       attribution={false}
-      scaleBar={props.hasScaleBar}
       onPress={({ nativeEvent: { lngLat, point } }) =>
         props.onPress({ position: toCoordinates(lngLat), pixel: point })
       }
@@ -61,15 +76,15 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
     >
       <Camera
         ref={cameraRef}
-        initialViewState={{ ...initialTarget, bounds: toLngLatBounds(initialTarget.bounds) }}
+        initialViewState={toViewState(initialTarget)}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
         // On phones, this limits the centre of the viewport.
         maxBounds={toLngLatBounds(COUNTRY_BOUNDS)}
       />
       <Images images={IMAGES} />
-      <GeoJSONSource id={POINTS_SOURCE_ID} data={props.points}>
-        {props.pointLayers.map((layer) => (
+      <GeoJSONSource id={FEATURE_SOURCE_ID} data={props.features}>
+        {props.featureLayers.map((layer) => (
           <Layer key={layer.id} {...layer} />
         ))}
       </GeoJSONSource>

@@ -1,24 +1,45 @@
-import { Layer, Map, Marker, ScaleControl, Source } from '@vis.gl/react-maplibre';
-import maplibre from 'maplibre-gl';
+import { Layer, Map, Marker, Source, type MapProps } from '@vis.gl/react-maplibre';
+import type maplibre from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Coordinates } from '../../../../domain/geo';
-import { CAMERA_DURATION_MS, MAX_ZOOM, MIN_ZOOM } from '../camera';
-import { toBoundingBox, toCoordinates, toLngLatBounds } from '../geometry';
+import { CAMERA_DURATION_MS, MAX_ZOOM, MIN_ZOOM, type CameraTarget } from '../camera';
+import { toBoundingBox, toCoordinates, toLngLat, toLngLatBounds } from '../geometry';
 import { TILE_BOUNDS } from '../style/bundled-data';
-import { POINTS_SOURCE_ID, PRICE_PIN_IMAGE_ID } from '../style/point-layers';
+import { FEATURE_SOURCE_ID, PRICE_PIN_IMAGE_ID } from '../style/feature-layers';
 import { PRICE_PIN_URL, redirectGlyphRequest } from './browser-assets';
 import { BROWSER_STYLESHEET } from './browser-stylesheet';
 import { PinMarker } from './PinMarker';
 import type { DraggablePin, MapCanvasProps, MapController } from './types';
 
+async function loadMapLibrary(): Promise<typeof maplibre> {
+  // react-maplibre imports it dynamically too. A static import here would make Metro move it to
+  // the common chunk, which the first screen loads.
+  const { default: library } = await import('maplibre-gl');
+  // A Protocol caches a failed read of the archive, so each attempt to load needs a new one.
+  library.addProtocol('pmtiles', new Protocol().tile);
+  return library;
+}
+
+function toViewState(target: CameraTarget): MapProps['initialViewState'] {
+  return 'bounds' in target
+    ? { bounds: toLngLatBounds(target.bounds), fitBoundsOptions: { padding: target.padding } }
+    : { latitude: target.centre.lat, longitude: target.centre.lng, zoom: target.zoom };
+}
+
 function createController(map: maplibre.Map): MapController {
   const animation = { duration: CAMERA_DURATION_MS };
   return {
-    // A hidden tab has no size, and maplibre-gl observes the new size only after this call.
-    moveCamera: ({ bounds, padding }) =>
-      map.resize().fitBounds(toLngLatBounds(bounds), { padding, linear: true, ...animation }),
+    moveCamera: (target) => {
+      // A tab that was hidden had no size, and maplibre-gl has not yet observed the new one.
+      map.resize();
+      const camera =
+        'bounds' in target
+          ? map.cameraForBounds(toLngLatBounds(target.bounds), { padding: target.padding })
+          : { center: toLngLat(target.centre), zoom: target.zoom };
+      map.easeTo({ ...camera, ...animation });
+    },
     zoomBy: (levelCount) => map.zoomTo(map.getZoom() + levelCount, animation),
     getVisibleBounds: async () => {
       const [southWest, northEast] = map.getBounds().toArray();
@@ -31,9 +52,7 @@ function createController(map: maplibre.Map): MapController {
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { initialTarget, draggablePin } = props;
   const [isLoaded, setIsLoaded] = useState(false);
-
-  // A Protocol caches a failed read of the archive, so each attempt to load needs a new one.
-  useEffect(() => maplibre.addProtocol('pmtiles', new Protocol().tile), []);
+  const [mapLibrary] = useState(loadMapLibrary);
 
   async function finishLoading(map: maplibre.Map): Promise<void> {
     const image = await map.loadImage(PRICE_PIN_URL);
@@ -46,15 +65,12 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
     <>
       <style>{BROWSER_STYLESHEET}</style>
       <Map
-        mapLib={maplibre}
+        mapLib={mapLibrary}
         locale={{ 'Map.Title': props.accessibleName, 'Marker.Title': 'Station pin' }}
         // The two libraries type the style from different releases of the same specification.
         mapStyle={props.baseStyle as maplibre.StyleSpecification}
         transformRequest={redirectGlyphRequest}
-        initialViewState={{
-          bounds: toLngLatBounds(initialTarget.bounds),
-          fitBoundsOptions: { padding: initialTarget.padding },
-        }}
+        initialViewState={toViewState(initialTarget)}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
         // In the browser, this limits the whole viewport.
@@ -74,13 +90,12 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
         onError={isLoaded ? undefined : props.onLoadError}
       >
         {isLoaded && (
-          <Source id={POINTS_SOURCE_ID} type="geojson" data={props.points}>
-            {props.pointLayers.map((layer) => (
+          <Source id={FEATURE_SOURCE_ID} type="geojson" data={props.features}>
+            {props.featureLayers.map((layer) => (
               <Layer key={layer.id} {...(layer as maplibre.LayerSpecification)} />
             ))}
           </Source>
         )}
-        {props.hasScaleBar && <ScaleControl position="top-left" />}
         {draggablePin && <DraggableMarker {...draggablePin} />}
       </Map>
     </>

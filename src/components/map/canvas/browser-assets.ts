@@ -11,12 +11,12 @@ export const PRICE_PIN_URL = resolveAssetUrl(PRICE_PIN_MODULE);
 
 export const BROWSER_ASSET_URLS: AssetUrls = {
   tiles: resolveAssetUrl(TILES_MODULE),
-  glyphDirectory: 'glyphs://',
+  glyphDirectory: 'glyphs://bundled',
 };
 
 const GLYPH_URLS = new Map(
   Object.entries(GLYPH_MODULES).map(([glyphPath, assetModule]) => [
-    BROWSER_ASSET_URLS.glyphDirectory + glyphPath,
+    `${BROWSER_ASSET_URLS.glyphDirectory}/${glyphPath}`,
     resolveAssetUrl(assetModule),
   ]),
 );

@@ -1,5 +1,5 @@
 /**
- * Styles the three parts of maplibre-gl that the app uses: the canvas, a marker and the scale bar.
+ * Styles the two parts of maplibre-gl that the app uses: the canvas and a marker.
  * Expo links every imported CSS file from index.html, so maplibre-gl.css would delay every screen.
  */
 export const BROWSER_STYLESHEET = `
@@ -9,8 +9,4 @@ export const BROWSER_STYLESHEET = `
   }
   .maplibregl-canvas:active, .maplibregl-marker:active { cursor: grabbing; }
   .maplibregl-canvas:focus-visible { outline-offset: -3px; }
-  .maplibregl-ctrl-top-left { position: absolute; top: 8px; left: 12px; pointer-events: none; }
-  .maplibregl-ctrl-scale {
-    border-bottom: 2px solid; color: var(--muted); font: 0.75rem Inter-Medium; white-space: nowrap;
-  }
 `;

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { GLYPH_MODULES, TILES_MODULE } from './asset-modules';
 import { MapCanvas } from './MapCanvas';
@@ -13,8 +13,8 @@ async function extractAsset(assetModule: number): Promise<File> {
 }
 
 /** A build renames assets, so the glyphs are copied into the layout that MapLibre requests. */
-async function copyGlyphs(): Promise<Directory> {
-  const directory = new Directory(Paths.cache, 'map-glyphs');
+async function copyGlyphs(): Promise<string> {
+  const directory = Paths.join(Paths.cache, 'map-glyphs');
   for (const [glyphPath, assetModule] of Object.entries(GLYPH_MODULES)) {
     const source = await extractAsset(assetModule);
     const destination = new File(directory, glyphPath);
@@ -26,5 +26,5 @@ async function copyGlyphs(): Promise<Directory> {
 
 export async function loadCanvas(): Promise<LoadedCanvas> {
   const [tiles, glyphDirectory] = await Promise.all([extractAsset(TILES_MODULE), copyGlyphs()]);
-  return { MapCanvas, assetUrls: { tiles: tiles.uri, glyphDirectory: glyphDirectory.uri } };
+  return { MapCanvas, assetUrls: { tiles: tiles.uri, glyphDirectory } };
 }

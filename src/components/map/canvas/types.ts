@@ -22,10 +22,9 @@ export type MapCanvasProps = {
   accessibleName: string;
   baseStyle: StyleSpecification;
   initialTarget: CameraTarget;
-  points: FeatureCollection;
-  pointLayers: Extract<LayerSpecification, { type: 'circle' | 'symbol' }>[];
+  features: FeatureCollection;
+  featureLayers: Extract<LayerSpecification, { type: 'circle' | 'line' | 'symbol' }>[];
   draggablePin?: DraggablePin;
-  hasScaleBar?: boolean;
   onPress(press: MapPress): void;
   onLoad(map: MapController): void;
   onLoadError(): void;

@@ -2,25 +2,24 @@ import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-
 
 import { COLORS, type ThemeName } from '../../../theme/colors';
 
-/** `glyphDirectory` ends with a slash. */
 export type AssetUrls = { tiles: string; glyphDirectory: string };
 
 /** Neutral, so that green, amber and red on the map only ever mean freshness. */
 export const TERRAIN_COLORS = {
   light: {
     water: '#B9DFE8',
-    land: '#F1F1EA',
-    abroad: '#E2E3E1',
-    urban: '#E5E4E2',
+    land: '#F3F4EA',
+    abroad: '#E4E6E4',
+    urban: '#EAE7E3',
     border: '#B4B8BD',
     road: '#FFFFFF',
-    roadCasing: '#C6CAD1',
+    roadCasing: '#BCC1CA',
   },
   dark: {
-    water: '#0B252C',
-    land: '#1C1E21',
-    abroad: '#151618',
-    urban: '#25272B',
+    water: '#0D2A32',
+    land: '#17191C',
+    abroad: '#101113',
+    urban: '#1D1F23',
     border: '#474B53',
     road: '#4B505A',
     roadCasing: '#17181B',
@@ -82,7 +81,7 @@ export function createBaseStyle(themeName: ThemeName, assetUrls: AssetUrls): Sty
   const terrain = TERRAIN_COLORS[themeName];
   return {
     version: 8,
-    glyphs: `${assetUrls.glyphDirectory}{fontstack}/{range}.pbf`,
+    glyphs: `${assetUrls.glyphDirectory}/{fontstack}/{range}.pbf`,
     sources: { [SOURCE_ID]: { type: 'vector', url: `pmtiles://${assetUrls.tiles}` } },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': terrain.water } },
@@ -98,6 +97,11 @@ export function createBaseStyle(themeName: ThemeName, assetUrls: AssetUrls): Sty
         type: 'line',
         maxzoom: 13,
         paint: { 'line-color': terrain.water, 'line-width': 1.5 },
+      },
+      {
+        ...selectLayer('countries', 'country-borders'),
+        type: 'line',
+        paint: { 'line-color': terrain.border, 'line-width': 0.6 },
       },
       {
         ...selectLayer('provinces'),

@@ -12,4 +12,4 @@ export const GLYPH_RANGES = ['0-255', '8192-8447'] as const;
 export type GlyphPath = `${(typeof FONT_STACKS)[number]}/${(typeof GLYPH_RANGES)[number]}.pbf`;
 
 /** The price pin in pixels: a rounded box above a tail, inside a margin that holds the outline. */
-export const PRICE_PIN = { width: 60, height: 35, cornerRadius: 8, tailHeight: 6, margin: 4 };
+export const PRICE_PIN = { width: 62, height: 35, cornerRadius: 8, tailHeight: 6, margin: 4 };

@@ -1,9 +1,9 @@
-// Draws the features of points.ts.
+// Draws the features of features.ts.
 import type { Colors } from '../../../theme/colors';
 import type { MapCanvasProps } from '../canvas/types';
 import { PRICE_PIN } from './bundled-data';
 
-export const POINTS_SOURCE_ID = 'points';
+export const FEATURE_SOURCE_ID = 'features';
 export const STATION_DOTS_LAYER_ID = 'station-dots';
 export const PRICE_PINS_LAYER_ID = 'price-pins';
 export const PRICE_PIN_IMAGE_ID = 'price-pin';
@@ -13,23 +13,26 @@ const PRICE_PIN_MIN_ZOOM = 6.5;
 const PRICE_TEXT_SIZE = 13;
 /** The gap, in pixels, between a station's position and the tip of its pin. */
 const PIN_GAP = 6;
+/** MapLibre's fixed baseline sets Inter this many pixels above the centre. */
+const BASELINE_CORRECTION = 1.5;
 
-export function createPointLayers(colors: Colors): MapCanvasProps['pointLayers'] {
-  const source = POINTS_SOURCE_ID;
-  const pinCentreOffset = PIN_GAP + PRICE_PIN.tailHeight + PRICE_PIN.height / 2;
+export function createFeatureLayers(colors: Colors): MapCanvasProps['featureLayers'] {
+  const source = FEATURE_SOURCE_ID;
+  const textOffset = PIN_GAP + PRICE_PIN.tailHeight + PRICE_PIN.height / 2 - BASELINE_CORRECTION;
   return [
     {
-      id: 'fix',
+      id: 'distance-rings',
+      source,
+      type: 'line',
+      filter: ['has', 'isRing'],
+      paint: { 'line-color': colors.accent, 'line-opacity': 0.3 },
+    },
+    {
+      id: 'fix-halo',
       source,
       type: 'circle',
       filter: ['has', 'isFix'],
-      paint: {
-        'circle-color': colors.accent,
-        'circle-radius': 7,
-        'circle-stroke-color': colors.accent,
-        'circle-stroke-opacity': 0.22,
-        'circle-stroke-width': 11,
-      },
+      paint: { 'circle-color': colors.accent, 'circle-opacity': 0.2, 'circle-radius': 20 },
     },
     {
       id: STATION_DOTS_LAYER_ID,
@@ -45,7 +48,19 @@ export function createPointLayers(colors: Colors): MapCanvasProps['pointLayers']
       },
     },
     {
-      id: 'station-captions',
+      id: 'fix',
+      source,
+      type: 'circle',
+      filter: ['has', 'isFix'],
+      paint: {
+        'circle-color': colors.accent,
+        'circle-radius': 6.5,
+        'circle-stroke-color': colors.card,
+        'circle-stroke-width': 2.5,
+      },
+    },
+    {
+      id: 'captions',
       source,
       type: 'symbol',
       minzoom: 12,
@@ -74,12 +89,12 @@ export function createPointLayers(colors: Colors): MapCanvasProps['pointLayers']
         'text-field': [
           'format',
           ['concat', ['get', 'price'], '\n'], { 'font-scale': 1 },
-          ['get', 'age'], { 'font-scale': 0.75 },
+          ['get', 'age'], { 'font-scale': 0.8 },
         ],
         'text-font': ['Inter-Bold'],
         'text-size': PRICE_TEXT_SIZE,
         'text-line-height': 1.15,
-        'text-offset': [0, -pinCentreOffset / PRICE_TEXT_SIZE],
+        'text-offset': [0, -textOffset / PRICE_TEXT_SIZE],
       },
       paint: {
         'icon-color': ['case', ['==', ['get', 'isSelected'], true], colors.text, colors.raised],
