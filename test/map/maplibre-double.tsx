@@ -9,7 +9,7 @@ export const nativeMap = {
   queryRenderedFeatures: jest.fn(),
 };
 
-export const nativeCamera = { fitBounds: jest.fn(), zoomTo: jest.fn() };
+export const nativeCamera = { setStop: jest.fn(), zoomTo: jest.fn() };
 
 export function Map({ ref, ...props }) {
   useImperativeHandle(ref, () => nativeMap);
