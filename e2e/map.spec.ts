@@ -133,6 +133,9 @@ test.describe('"Search this area"', () => {
 test.describe('the pin in Add station', () => {
   const getCoordinates = (page: Page) => getVisibleText(page, /^-\d+\.\d{5}, \d+\.\d{5}/);
 
+  /** Hovering waits until the pin is in view and has stopped moving. */
+  const waitForCamera = (page: Page) => getButton(page, 'Station pin').hover();
+
   async function saveStation(page: Page) {
     await page.getByRole('textbox', { name: 'Station name' }).fill('Acacia');
     await getButton(page, 'Save station').click();
@@ -156,6 +159,17 @@ test.describe('the pin in Add station', () => {
     expect(shownCoordinates).toContain(`${station.lat.toFixed(5)}, ${station.lng.toFixed(5)}`);
   });
 
+  test('moves by keyboard', async ({ page }) => {
+    await page.goto('/add-station');
+    await waitForMap(page);
+
+    await getCanvas(page).press('ArrowRight');
+    await waitForCamera(page);
+    await getButton(page, 'Move the pin to the centre of the map').press('Enter');
+
+    expect(computeCompassDirection(JOHANNESBURG, await saveStation(page))).toBe('east');
+  });
+
   test('without a location, a tap places the pin in the chosen town', async ({ page }) => {
     await denyLocation(page);
     await page.goto('/add-station');
@@ -164,8 +178,7 @@ test.describe('the pin in Add station', () => {
       await chooseTown(page, townName);
       await waitForMap(page);
     }
-    // Hovering waits until the camera has brought the pin into view and stopped.
-    await getButton(page, 'Station pin').hover();
+    await waitForCamera(page);
 
     await getCanvas(page).click({ position: { x: 60, y: 200 } });
 

@@ -56,7 +56,7 @@ test('a pin opens its card, which opens Station detail', async () => {
   mockRenderedStations(PRICE_PINS_LAYER_ID, [station]);
 
   await pressMap(station);
-  await pressControl(/Acacia.*R21\.45/);
+  await pressControl(/Acacia/);
 
   expect(await screen.findByRole('heading', { name: 'Acacia' })).toBeOnTheScreen();
 });
@@ -89,6 +89,19 @@ test('"Search this area" loads the stations of the visible box', async () => {
   await pressControl('Search this area');
 
   await waitFor(() => expect(getStationFeature(station.id)).toBeDefined());
+});
+
+test('a new search closes the card', async () => {
+  const station = phone.seeder.addStation({ name: 'Acacia' });
+  await showNearbyStation(station);
+  mockRenderedStations(STATION_DOTS_LAYER_ID, [station]);
+  await pressMap(station);
+  nativeMap.getBounds.mockResolvedValue([28, -26.3, 28.1, -26.1]);
+
+  await pressControl('Search this area');
+
+  expect(await screen.findByText(/No prices here yet/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Selected station')).toBeNull();
 });
 
 test('offline, an area that was never loaded does not claim to have no prices', async () => {

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { AppText } from '../ui/app-text';
-
+/** Keeps its size under large text, so that the map stays visible. The privacy screen repeats it. */
 export function DataCredit(): ReactNode {
   return (
-    <View className="shrink self-start rounded-md bg-card px-1.5">
-      <AppText variant="caption" color="muted">
+    <View className="self-start rounded-md bg-card px-1.5">
+      <Text allowFontScaling={false} className="font-regular text-[11px] leading-[16px] text-muted">
         © OpenStreetMap · Natural Earth · GeoNames
-      </AppText>
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { hasPrice } from '../../../domain/ranking';
 import type { BrowsedListings } from '../../hooks/useBrowsedListings';
@@ -15,11 +16,11 @@ type MapNoticesProps = { result: BrowsedListings };
 
 export function MapNotices({ result }: MapNoticesProps): ReactNode {
   return (
-    <>
+    <ScrollView className="grow-0" contentContainerClassName="gap-2" alwaysBounceVertical={false}>
       <LocationBanner />
       <OfflineBanner source={result} />
       <MissingPinsNotice result={result} />
-    </>
+    </ScrollView>
   );
 }
 

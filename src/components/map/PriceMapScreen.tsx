@@ -2,24 +2,21 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Area } from '../../../domain/area';
 import { computeBoundingBox } from '../../../domain/geo';
 import { useBrowsedListings } from '../../hooks/useBrowsedListings';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { CENTRED_COLUMN, useBottomClearance } from '../../theme/layout';
+import { useBottomClearance } from '../../theme/layout';
 import { useColors } from '../../theme/useTheme';
 import { AppText } from '../ui/app-text';
 import { usePageTitle } from '../ui/use-page-title';
 import { BaseMap } from './BaseMap';
 import { COUNTRY_BOUNDS, NO_PADDING, type CameraTarget } from './camera';
-import { DataCredit } from './DataCredit';
-import { findPressedStationId } from './hit-test';
-import { MapNotices } from './MapNotices';
-import { MapToolbar, NearMeButton, TOOLBAR_HEIGHT } from './MapToolbar';
-import { Overlay } from './Overlay';
 import { createPriceFeatures } from './features';
+import { findPressedStationId } from './hit-test';
+import { PriceMapControls, TOP_CONTROLS_HEIGHT } from './PriceMapControls';
 import { SelectedListing } from './SelectedListing';
 import { PRICE_PIN } from './style/bundled-data';
-import { ZoomButtons } from './ZoomButtons';
 
 export function PriceMapScreen(): ReactNode {
   usePageTitle('Map');
@@ -30,7 +27,10 @@ export function PriceMapScreen(): ReactNode {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomClearance();
 
-  const [selectedStationId, setSelectedStationId] = useState<string | null>(null);
+  // A new search closes the card, which would otherwise hide that search's notices.
+  const [selection, setSelection] = useState<{ area: Area | null; stationId: string | null }>();
+  const selectedStationId = selection?.area === area ? selection.stationId : null;
+  const selectStation = (stationId: string | null): void => setSelection({ area, stationId });
   const selectedListing = listings.find(({ station }) => station.id === selectedStationId);
   const features = useMemo(
     () => createPriceFeatures({ listings, selectedStationId, fix: lastFix, colors }),
@@ -43,13 +43,21 @@ export function PriceMapScreen(): ReactNode {
     const side = PRICE_PIN.width / 2;
     return {
       bounds: area ? computeBoundingBox(area) : COUNTRY_BOUNDS,
-      padding: { top: top + TOOLBAR_HEIGHT, right: side, bottom, left: side },
+      padding: { top: top + TOP_CONTROLS_HEIGHT, right: side, bottom, left: side },
     };
   }, [area, top, bottom]);
 
+  const card = selectedListing && (
+    <SelectedListing
+      listing={selectedListing}
+      origin={origin}
+      onClose={() => selectStation(null)}
+    />
+  );
+
   return (
     <View role="main" className="flex-1 bg-page">
-      <AppText role="heading" aria-level={1} className="sr-only">
+      <AppText role="heading" aria-level={1} className="absolute opacity-0">
         Map
       </AppText>
       <BaseMap
@@ -57,34 +65,8 @@ export function PriceMapScreen(): ReactNode {
         failureAdvice="List has the same stations."
         target={target}
         features={features}
-        onPress={async (press, map) => setSelectedStationId(await findPressedStationId(map, press))}
-        renderControls={(map) => (
-          <Overlay className="absolute inset-x-0 gap-2" style={{ top, bottom }}>
-            <Overlay className="gap-2 px-4 pt-3" style={CENTRED_COLUMN}>
-              <MapToolbar map={map} result={result} />
-              <MapNotices result={result} />
-            </Overlay>
-            <Overlay className="flex-1 items-end justify-end gap-2 px-4">
-              {/* A small screen has no room for both these buttons and the card. */}
-              {!selectedListing && (
-                <>
-                  <ZoomButtons map={map} />
-                  <NearMeButton />
-                </>
-              )}
-            </Overlay>
-            <Overlay className="gap-2 px-4" style={CENTRED_COLUMN}>
-              <DataCredit />
-              {selectedListing && (
-                <SelectedListing
-                  listing={selectedListing}
-                  origin={origin}
-                  onClose={() => setSelectedStationId(null)}
-                />
-              )}
-            </Overlay>
-          </Overlay>
-        )}
+        onPress={async (press, map) => selectStation(await findPressedStationId(map, press))}
+        renderControls={(map) => <PriceMapControls map={map} result={result} card={card} />}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Coordinates } from '../../../domain/geo';
 import type { AssessedListing } from '../../../domain/ranking';
@@ -22,10 +22,12 @@ export function SelectedListing({ listing, origin, onClose }: SelectedListingPro
     <Panel
       role="region"
       aria-label="Selected station"
-      className="border border-line px-4 pb-3"
+      className="shrink border border-line px-4 pb-3"
       style={FLOATING_SHADOW}
     >
-      <ListingRow listing={listing} subtitle={describeStationWithTown(listing.station, origin)} />
+      <ScrollView alwaysBounceVertical={false}>
+        <ListingRow listing={listing} subtitle={describeStationWithTown(listing.station, origin)} />
+      </ScrollView>
       <View className="flex-row items-center gap-2">
         <DirectionsButton destination={listing.station} />
         <RoundButton icon="close" accessibleName="Close" background="page" onPress={onClose} />

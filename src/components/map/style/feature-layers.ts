@@ -44,7 +44,7 @@ export function createFeatureLayers(colors: Colors): MapCanvasProps['featureLaye
         'circle-color': ['get', 'color'],
         'circle-radius': ['interpolate', ['linear'], ['zoom'], 5, 2.5, 10, 4, 14, 6],
         'circle-stroke-color': colors.card,
-        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 5, 0.5, 12, 1.5],
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 6, 0, 9, 1, 12, 1.5],
       },
     },
     {
