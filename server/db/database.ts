@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
 import { computeDistanceKm } from '../../domain/geo';
+import { memoizeByDatabase } from './memoize';
 import { MIGRATIONS } from './migrations';
 
 export type Database = Sqlite.Database;
@@ -60,10 +61,14 @@ export function openDatabase(path: string, busyTimeoutMs = DEFAULT_BUSY_TIMEOUT_
   }
 }
 
+const getTransaction = memoizeByDatabase((database) =>
+  database.transaction((operation: () => unknown) => operation()),
+);
+
 /**
  * Takes the write lock first, so that what `operation` reads holds until it commits.
  * Inside another transaction, it uses a savepoint.
  */
 export function runInTransaction<T>(database: Database, operation: () => T): T {
-  return database.transaction(operation).immediate();
+  return getTransaction(database).immediate(operation) as T;
 }

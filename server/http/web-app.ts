@@ -27,6 +27,7 @@ const sendFileErrorStatus: ErrorRequestHandler = (
   response,
   next,
 ) => {
+  // Set for the precompressed file, which is not being sent.
   response.removeHeader('Content-Encoding');
   if (error.status === undefined || error.status >= 500) return next(error);
   response.status(error.status).setHeader('Cache-Control', 'no-store').end();

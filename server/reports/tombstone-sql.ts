@@ -21,7 +21,7 @@ const upsertTombstone = defineStatement<Tombstone & { expiresAtMs: number }>(`
   VALUES (:deviceKey, :reportId, :reportedAtMs, :expiresAtMs)
   ON CONFLICT DO UPDATE SET expires_at_ms = excluded.expires_at_ms`);
 
-/** Stores `tombstone` and purges the expired ones, so the table holds one day's deletions. */
+/** Stores `tombstone` and purges the expired ones of every device. */
 export function saveTombstone(database: Database, tombstone: Tombstone, nowMs: number): void {
   deleteExpired(database).run({ nowMs });
   upsertTombstone(database).run({ ...tombstone, expiresAtMs: nowMs + TOMBSTONE_TTL_MS });
