@@ -24,7 +24,10 @@ function computeSignedDistance(x: number, y: number): number {
 const pixels: string[] = [];
 for (let row = 0; row < imageHeight; row++) {
   for (let column = 0; column < imageWidth; column++) {
-    const distance = computeSignedDistance(column + 0.5 - imageWidth / 2, row + 0.5 - margin - height / 2);
+    const distance = computeSignedDistance(
+      column + 0.5 - imageWidth / 2,
+      row + 0.5 - margin - height / 2,
+    );
     const alpha = EDGE_ALPHA - distance * ALPHA_PER_PIXEL;
     pixels.push(`<rect x="${column}" y="${row}" width="1" height="1" fill-opacity="${alpha}"/>`);
   }

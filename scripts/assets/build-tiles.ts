@@ -35,17 +35,17 @@ function createSelection(fields: string[], bounds = DETAIL_BOUNDS): string[] {
 
 /** Maps each source layer's name to the ogr2ogr arguments that read its features. */
 const LAYER_SOURCES: Record<string, string[]> = {
-  countries: [
-COUNTRIES_PATH,
-    ...createSelection(['A3'], TILE_BOUNDS),
-  ],
+  countries: [COUNTRIES_PATH, ...createSelection(['A3'], TILE_BOUNDS)],
   provinces: [
     resolveShapefilePath('cultural', 'admin_1_states_provinces_lakes'),
     ...['-dialect', 'sqlite', '-sql', PROVINCE_BORDERS_SQL],
   ],
-  urban: [resolveShapefilePath('cultural', 'urban_areas'), ...createSelection([]),
- // Without this clip, coastal cities extend into the sea.
- ...['-clipsrc', COUNTRIES_PATH, '-clipsrcwhere', "A3 = 'ZAF'"]],
+  urban: [
+    resolveShapefilePath('cultural', 'urban_areas'),
+    ...createSelection([]),
+    // Without this clip, coastal cities extend into the sea.
+    ...['-clipsrc', COUNTRIES_PATH, '-clipsrcwhere', "A3 = 'ZAF'"],
+  ],
   lakes: [resolveShapefilePath('physical', 'lakes'), ...createSelection([])],
   rivers: [resolveShapefilePath('physical', 'rivers_lake_centerlines'), ...createSelection([])],
   roads: [resolveShapefilePath('cultural', 'roads'), ...createSelection(['scalerank'])],
@@ -74,5 +74,8 @@ runInTemporaryDirectory((directory) => {
     ...['-dsco', `MAXZOOM=${MAX_TILE_ZOOM}`],
     ...['-dsco', 'SIMPLIFICATION=3'],
   ]);
-  copyFileSync(path.join(directory, 'tiles.pmtiles'), prepareOutputPath('assets/map/tiles.pmtiles'));
+  copyFileSync(
+    path.join(directory, 'tiles.pmtiles'),
+    prepareOutputPath('assets/map/tiles.pmtiles'),
+  );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-/** Keeps its size under large text, so that the map stays visible. The privacy screen repeats it. */
+/** Ignores the text size setting, to leave the map visible. The privacy screen repeats it. */
 export function DataCredit(): ReactNode {
   return (
     <View className="self-start rounded-md bg-card px-1.5">

@@ -13,7 +13,7 @@ import { ZoomButtons } from './ZoomButtons';
 
 /** About a metre to the pixel. */
 const FORECOURT_ZOOM = 16;
-/** Without a fix, the pin starts at a town's centre, and the station may be anywhere in the town. */
+/** Without a fix, the pin starts at a town's centre, which may be far from the station. */
 const TOWN_ZOOM = 12.5;
 
 type PinPickerProps = {

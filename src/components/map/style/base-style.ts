@@ -85,10 +85,13 @@ export function createBaseStyle(themeName: ThemeName, assetUrls: AssetUrls): Sty
     sources: { [SOURCE_ID]: { type: 'vector', url: `pmtiles://${assetUrls.tiles}` } },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': terrain.water } },
+      { ...selectLayer('countries'), type: 'fill', paint: { 'fill-color': terrain.land } },
+      // A layer of its own, because South Africa's polygon also covers Lesotho.
       {
-        ...selectLayer('countries'),
+        ...selectLayer('countries', 'abroad'),
         type: 'fill',
-        paint: { 'fill-color': ['match', ['get', 'A3'], 'ZAF', terrain.land, terrain.abroad] },
+        filter: ['!=', ['get', 'A3'], 'ZAF'],
+        paint: { 'fill-color': terrain.abroad },
       },
       { ...selectLayer('urban'), type: 'fill', paint: { 'fill-color': terrain.urban } },
       { ...selectLayer('lakes'), type: 'fill', paint: { 'fill-color': terrain.water } },

@@ -10,7 +10,7 @@ export const PRICE_PIN_IMAGE_ID = 'price-pin';
 
 /** Below this zoom level, stations are only dots. A 50 km radius fits a small phone above it. */
 const PRICE_PIN_MIN_ZOOM = 6.5;
-const PRICE_TEXT_SIZE = 13;
+const PIN_FONT_SIZE = 13;
 /** The gap, in pixels, between a station's position and the tip of its pin. */
 const PIN_GAP = 6;
 /** MapLibre's fixed baseline sets Inter this many pixels above the centre. */
@@ -92,9 +92,9 @@ export function createFeatureLayers(colors: Colors): MapCanvasProps['featureLaye
           ['get', 'age'], { 'font-scale': 0.8 },
         ],
         'text-font': ['Inter-Bold'],
-        'text-size': PRICE_TEXT_SIZE,
+        'text-size': PIN_FONT_SIZE,
         'text-line-height': 1.15,
-        'text-offset': [0, -textOffset / PRICE_TEXT_SIZE],
+        'text-offset': [0, -textOffset / PIN_FONT_SIZE],
       },
       paint: {
         'icon-color': ['case', ['==', ['get', 'isSelected'], true], colors.text, colors.raised],
