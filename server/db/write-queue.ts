@@ -41,8 +41,9 @@ export function createWriteQueue(database: Database): EnqueueWrite {
   const pendingWrites: PendingWrite[] = [];
   return (write) =>
     new Promise((resolve, reject) => {
-      if (pendingWrites.length === 0)
+      if (pendingWrites.length === 0) {
         setImmediate(() => commitBatch(database, pendingWrites.splice(0)));
+      }
       pendingWrites.push({
         execute: () => {
           const result = write();
