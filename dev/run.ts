@@ -46,6 +46,8 @@ async function runExpo(appPort: string, apiPort: number): Promise<number> {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Metro cannot serve a lazy bundle, such as the map's, from outside its root.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_DEV_API_PORT: String(apiPort),
       },
     },

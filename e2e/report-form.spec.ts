@@ -99,6 +99,23 @@ test.describe('choosing the station', () => {
     await expect(getVisibleText(page, 'Engen · you are here')).toBeVisible();
   });
 
+  test('while requests hang, a station at the edge of the cache is preselected', async ({
+    page,
+    seeder,
+  }) => {
+    const station = seeder.addPricedStation({ ...ACACIA, distanceKm: 18, priceCents: 2145 });
+    await stallRequests(page, /radiusKm=(11|201)$/);
+    await findCheapest(page);
+    await expect(getTopTen(page)).toHaveCount(1);
+    await moveDevice(page, station);
+    const request = page.waitForRequest(/radiusKm=11$/);
+
+    await getButton(page, 'Report').click();
+
+    await expect(getVisibleText(page, 'you are here')).toBeVisible();
+    expect((await request).failure()).toBeNull();
+  });
+
   test('changing the station keeps the typed price', async ({ page, seeder }) => {
     seeder.addStation({ name: 'Hillside Garage', distanceKm: 2 });
     await openReportForm(page, seeder.addStation(ACACIA));

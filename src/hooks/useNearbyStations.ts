@@ -7,6 +7,7 @@ import { sortStationsByDistance } from '../../domain/station-search';
 import { useAreaQuery } from './useAreaQuery';
 import { useKnownStations } from './useCache';
 import { useCircleArea } from './useSearchArea';
+import { useStoreValue } from './useStoreValue';
 
 /** Small, so that the reply arrives quickly on a forecourt's signal. */
 const LOADED_RADIUS_KM = 10;
@@ -16,7 +17,7 @@ const OFFERED_RADIUS_KM = 200;
 export type NearbyStations = {
   /** Nearest first. */
   stations: Station[];
-  /** True while the first reply for an uncached area is awaited. */
+  /** True while the first reply is awaited for an origin that no cached area contains. */
   isLoading: boolean;
 };
 
@@ -31,5 +32,9 @@ export function useNearbyStations(origin: Coordinates | null): NearbyStations {
     );
     return sortStationsByDistance(nearby, offeredArea);
   }, [knownStations, offeredArea]);
-  return { stations, isLoading: query.isLoading && query.errorUpdateCount === 0 };
+  const isOriginCached = useStoreValue('areaCache', 'entries').some(
+    ({ area, truncated }) => origin !== null && !truncated && containsPoint(area, origin),
+  );
+  const isFirstRequest = query.isLoading && query.errorUpdateCount === 0;
+  return { stations, isLoading: isFirstRequest && !isOriginCached };
 }

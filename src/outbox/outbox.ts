@@ -105,7 +105,9 @@ export function createOutbox(options: OutboxOptions): Outbox {
   function deleteReport(reportId: string, subject: PriceSubject): Promise<void> {
     const queuedReport = store.getState().writes.find(({ id }) => id === reportId);
     if (queuedReport) return discard(queuedReport);
-    const { station, fuelType, priceCents } = subject;
+    const { fuelType, priceCents } = subject;
+    const merge = store.getState().merges.find(({ queued }) => queued.id === subject.station.id);
+    const station = merge?.existing ?? subject.station;
     return enqueue(createWrite({ kind: 'delete', reportId, station, fuelType, priceCents }));
   }
 

@@ -64,11 +64,7 @@ export function AddStationScreen(): ReactNode {
 
   return (
     <TaskScreen title="Add station">
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="grow-0"
-        contentContainerClassName="gap-2 px-4"
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2 px-4">
         {FIELDS.map(({ name, ...fieldProps }) => (
           <Controller
             key={name}
@@ -87,9 +83,6 @@ export function AddStationScreen(): ReactNode {
             )}
           />
         ))}
-      </ScrollView>
-      {/* The map is outside the scroller, which would take over its drags. */}
-      <View className="flex-1 gap-2 overflow-hidden px-4 pt-3">
         <PinSection
           pinState={pinState}
           town={town}
@@ -100,7 +93,7 @@ export function AddStationScreen(): ReactNode {
             clearErrors('root');
           }}
         />
-      </View>
+      </ScrollView>
       <View className="gap-2 px-4 py-3">
         {formState.errors.root?.message && <FieldError message={formState.errors.root.message} />}
         <ActionButton

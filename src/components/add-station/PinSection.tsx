@@ -38,7 +38,7 @@ export function PinSection({
 
   if (status === 'locating') {
     return (
-      <Panel className="flex-1 items-center justify-center gap-2">
+      <Panel className="min-h-[220px] grow items-center justify-center gap-2">
         <Spinner />
         <AppText color="muted">Finding your location…</AppText>
       </Panel>
@@ -63,7 +63,7 @@ export function PinSection({
       <AppText variant="detailMedium" color="muted" className="px-1">
         {town ? `Location: ${town}` : 'Location'}
       </AppText>
-      <Panel className="flex-1 overflow-hidden">
+      <Panel className="min-h-[220px] grow overflow-hidden">
         <PinPicker pin={pin} fix={fix} stations={stations} onMovePin={onPlacePin} />
       </Panel>
       <View className="flex-row items-center gap-2">

@@ -1,5 +1,5 @@
 import { isInSouthAfrica } from '../../../domain/country';
-import { isGoodFix, type Fix } from '../../../domain/fix';
+import { isGoodFix, isRecentFix, type Fix } from '../../../domain/fix';
 import type { Coordinates } from '../../../domain/geo';
 import { REFUSAL_MESSAGES } from '../../../domain/refusal';
 import type { Settings } from '../../store/settings';
@@ -19,7 +19,8 @@ export function derivePinState(
     return { pin: placedPin, problem };
   }
   if (fix) {
-    const problem = 'Your location is too vague. Move the pin onto the station.';
+    const defect = isRecentFix(fix, deviceNowMs) ? 'too vague' : 'out of date';
+    const problem = `Your location is ${defect}. Move the pin onto the station.`;
     return { pin: fix, problem: isGoodFix(fix, deviceNowMs) ? null : problem };
   }
   if (town) {

@@ -5,8 +5,8 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 import { FLOATING_SHADOW } from '../../theme/layout';
 import { AppIcon } from '../ui/app-icon';
 import { AppText } from '../ui/app-text';
-import { Sheet, useSheetRef } from '../ui/sheet';
-import { FiltersForm } from './FiltersForm';
+import { useSheetRef } from '../ui/sheet';
+import { SearchFiltersSheet } from './SearchFiltersSheet';
 
 type FiltersButtonProps = {
   /** Replaces the default label, which names the search circle. */
@@ -36,9 +36,7 @@ export function FiltersButton({ label, isFloating = false }: FiltersButtonProps)
         </AppText>
         <AppIcon name="chevron-down" size={14} />
       </Pressable>
-      <Sheet sheetRef={sheetRef} title="Filters">
-        <FiltersForm onClose={() => sheetRef.current?.dismiss()} />
-      </Sheet>
+      <SearchFiltersSheet sheetRef={sheetRef} />
     </>
   );
 }

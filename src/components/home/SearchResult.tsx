@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import type { CircleArea } from '../../../domain/area';
 import { compareListings } from '../../../domain/comparison';
@@ -27,6 +27,12 @@ export function SearchResult({ circle, result }: SearchResultProps): ReactNode {
   const recommendation = recommendStop(comparison, useStoreValue('settings', 'fillProfile'));
   const bestStop = recommendation.kind === 'bestStop' ? recommendation.listing : null;
   const { ranked, topTen, cheapestSinceChange, typicalCents } = comparison;
+  // The chart is below the top ten, so it renders after them.
+  const chart = useMemo(
+    () => <DistanceChart comparison={comparison} bestStop={bestStop} radiusKm={circle.radiusKm} />,
+    [comparison, bestStop, circle.radiusKm],
+  );
+  const deferredChart = useDeferredValue<ReactNode>(chart, null);
 
   return (
     <>
@@ -65,7 +71,7 @@ export function SearchResult({ circle, result }: SearchResultProps): ReactNode {
               isNumbered
             />
           </Section>
-          <DistanceChart comparison={comparison} bestStop={bestStop} radiusKm={circle.radiusKm} />
+          {deferredChart}
         </>
       )}
     </>

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { AssessedListing } from '../../../domain/ranking';
 import { useStoreValue } from '../../hooks/useStoreValue';
@@ -17,8 +18,7 @@ type ListingRowProps = {
   isBestStop?: boolean;
 };
 
-/** A station with its price for the selected fuel, or with Report where it has none. */
-export function ListingRow({ listing, subtitle, rank, isBestStop }: ListingRowProps): ReactNode {
+function Row({ listing, subtitle, rank, isBestStop }: ListingRowProps): ReactNode {
   const fuelType = useStoreValue('settings', 'fuelType');
   const { station, price } = listing;
   const handlePress = (): void => openStation(station.id);
@@ -52,3 +52,18 @@ export function ListingRow({ listing, subtitle, rank, isBestStop }: ListingRowPr
     </Pressable>
   );
 }
+
+/** Compares by value, because each change of radius assesses every listing into a new object. */
+function arePropsEqual(
+  { listing: previous, ...previousProps }: ListingRowProps,
+  { listing: next, ...nextProps }: ListingRowProps,
+): boolean {
+  return (
+    previous.station === next.station &&
+    shallow(previous.price, next.price) &&
+    shallow(previousProps, nextProps)
+  );
+}
+
+/** A station with its price for the selected fuel, or with Report where it has none. */
+export const ListingRow = memo(Row, arePropsEqual);

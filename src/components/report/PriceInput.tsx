@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { Pressable, Text, TextInput, View } from 'react-native';
 
@@ -25,6 +25,7 @@ function describeEntry({ priceText, priceCents, reference }: ReportFormState): s
 }
 
 export function PriceInput({ form }: { form: ReportFormState }): ReactNode {
+  const isScreenFocused = useIsFocused();
   const input = useRef<TextInput>(null);
   const focusInput = useCallback(() => input.current?.focus(), []);
   // `autoFocus` covers mounting, and this covers the return from Add station.
@@ -47,7 +48,7 @@ export function PriceInput({ form }: { form: ReportFormState }): ReactNode {
           value={form.priceText}
           onChangeText={form.setPriceText}
           onSubmitEditing={() => form.submit()}
-          autoFocus
+          autoFocus={isScreenFocused}
           autoComplete="off"
           inputMode="decimal"
           maxLength={MAX_TEXT_LENGTH}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,10 +13,13 @@ type ScreenProps = { pageTitle: string; children: ReactNode };
 export function Screen({ pageTitle, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   usePageTitle(pageTitle);
+  // Hidden screens stay mounted. They update only after the visible one has rendered.
+  const deferredChildren = useDeferredValue(children);
+  const isFocused = useIsFocused();
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <View className="flex-1" style={CENTRED_COLUMN}>
-        {children}
+        {isFocused ? children : deferredChildren}
       </View>
     </View>
   );

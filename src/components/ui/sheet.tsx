@@ -14,7 +14,7 @@ import { ActionButton } from './action-button';
 import { AppText } from './app-text';
 import { SheetContainer } from './sheet-container';
 
-type SheetRef = RefObject<BottomSheetModal | null>;
+export type SheetRef = RefObject<BottomSheetModal | null>;
 
 /** Call `present` on the ref's value to open the sheet. */
 export function useSheetRef(): SheetRef {

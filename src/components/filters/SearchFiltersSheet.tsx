@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useSetting } from '../../hooks/useSetting';
 import { useStoreValue } from '../../hooks/useStoreValue';
@@ -8,12 +8,13 @@ import { RADIUS_OPTIONS_KM } from '../../store/settings';
 import { openSearch } from '../navigation/navigate';
 import { ChoiceChips } from '../ui/choice-chips';
 import { Section } from '../ui/section';
+import { Sheet, type SheetRef } from '../ui/sheet';
 import { FuelChips } from './FuelChips';
 import { StalePricesSwitch } from './StalePricesSwitch';
 
 const ORIGIN_OPTIONS = ['device', 'town'] as const;
 
-export function FiltersForm({ onClose }: { onClose(): void }): ReactNode {
+function FiltersForm({ onClose }: { onClose(): void }): ReactNode {
   const runtime = useRuntime();
   const [fuelType, setFuelType] = useSetting('fuelType');
   const radiusKm = useStoreValue('settings', 'radiusKm');
@@ -53,3 +54,15 @@ export function FiltersForm({ onClose }: { onClose(): void }): ReactNode {
     </>
   );
 }
+
+export const SearchFiltersSheet = memo(function SearchFiltersSheet({
+  sheetRef,
+}: {
+  sheetRef: SheetRef;
+}): ReactNode {
+  return (
+    <Sheet sheetRef={sheetRef} title="Filters">
+      <FiltersForm onClose={() => sheetRef.current?.dismiss()} />
+    </Sheet>
+  );
+});
