@@ -29,6 +29,14 @@ export default {
       px: '1px',
       ...Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     },
+    borderRadius: {
+      md: '6px',
+      lg: '8px',
+      xl: '12px',
+      '2xl': '16px',
+      '3xl': '24px',
+      full: '9999px',
+    },
     // Android cannot select a weight within a family that is loaded at run time.
     fontWeight: {},
     fontFamily: {

@@ -7,10 +7,10 @@ import { type Clock, toIsoTimestamp } from '../../domain/time';
 /** A smaller body fits in one packet uncompressed. */
 const MIN_COMPRESSED_BYTES = 1024;
 
-// In order of preference. Higher settings double the CPU time to save a few percent of the bytes.
+// In order of preference. These are the cheapest settings that keep a city's reply near 40 KB.
 const COMPRESSORS: Record<string, (content: Buffer) => Buffer> = {
-  br: (content) => brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
-  gzip: (content) => gzipSync(content, { level: 3, windowBits: 14 }),
+  br: (content) => brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 3 } }),
+  gzip: (content) => gzipSync(content, { level: 3, windowBits: 14, memLevel: 9 }),
 };
 
 /** One synchronous call costs less CPU than a streaming middleware. */

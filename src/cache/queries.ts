@@ -18,6 +18,9 @@ import { cacheStationDetail, evictStation } from './update-cache';
 /** Mobile data is expensive, so a younger area is reloaded only when the driver asks. */
 const AREA_STALE_TIME_MS = 5 * MS_PER_MINUTE;
 
+/** The key prefix of the queries whose replies a write can make outdated. */
+export const PRICE_DATA_KEY = 'priceData';
+
 export type QueryContext = { api: ApiClient; stores: Stores };
 
 export type AreaSummary = { listingCount: number; truncated: boolean };
@@ -32,7 +35,7 @@ export function createAreaQuery(
     .getState()
     .entries.find((entry) => coversArea(entry, fuelType, exactArea));
   return {
-    queryKey: ['area', fuelType, area],
+    queryKey: [PRICE_DATA_KEY, 'area', fuelType, area],
     queryFn: async ({ signal }) => {
       const { now, ...reply } = await api.getListings(fuelType, area, signal);
       const entry = { fuelType, area, ...reply, fetchedAtMs: Date.parse(now) };
@@ -54,7 +57,7 @@ export function createStationQuery(
   fuelType: FuelType,
 ): UseQueryOptions<'found' | 'missing'> {
   return {
-    queryKey: ['station', stationId, fuelType],
+    queryKey: [PRICE_DATA_KEY, 'station', stationId, fuelType],
     queryFn: async ({ signal }) => {
       try {
         const { now, ...reply } = await api.getStation(stationId, fuelType, signal);
@@ -83,7 +86,7 @@ export function createOwnReportsQuery({
   Cursor
 > {
   return {
-    queryKey: ['ownReports'],
+    queryKey: [PRICE_DATA_KEY, 'ownReports'],
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     queryFn: async ({ pageParam: cursor, signal }) => {

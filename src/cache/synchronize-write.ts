@@ -1,13 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Write } from '../outbox/write';
-import { createStationQuery, type QueryContext } from './queries';
+import { createStationQuery, PRICE_DATA_KEY, type QueryContext } from './queries';
 import { cacheStoredWrite, clearCaches } from './update-cache';
 
 /** Restarts the reads in flight, whose replies may predate a write and would overwrite it. */
 async function restartActiveReads(queryClient: QueryClient): Promise<void> {
-  const activeReads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
-  await queryClient.cancelQueries({ fetchStatus: 'fetching' });
+  const filters = { queryKey: [PRICE_DATA_KEY], fetchStatus: 'fetching' } as const;
+  const activeReads = queryClient.getQueryCache().findAll(filters);
+  await queryClient.cancelQueries(filters);
   void queryClient.refetchQueries({ predicate: (query) => activeReads.includes(query) });
 }
 
@@ -19,8 +20,8 @@ export async function synchronizeStoredWrite(
   const { stores, queryClient } = context;
   if (write.kind === 'erase') {
     clearCaches(stores);
-    await queryClient.cancelQueries();
-    await queryClient.invalidateQueries();
+    await queryClient.cancelQueries({ queryKey: [PRICE_DATA_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [PRICE_DATA_KEY] });
     return;
   }
   cacheStoredWrite(stores, write);

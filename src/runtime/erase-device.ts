@@ -1,9 +1,10 @@
+import { PRICE_DATA_KEY } from '../cache/queries';
 import { clearCaches } from '../cache/update-cache';
 import { POSITION_STORE } from '../store/position';
 import type { Runtime } from './runtime';
 
 async function resetLocalData({ stores, queryClient, clock, createId }: Runtime): Promise<void> {
-  const cancellation = queryClient.cancelQueries();
+  const cancellation = queryClient.cancelQueries({ queryKey: [PRICE_DATA_KEY] });
   clearCaches(stores);
   await Promise.all([
     cancellation,

@@ -34,6 +34,14 @@ function mockRenderedStations(layerId: string, stations) {
   );
 }
 
+test('a pin marks a doubted price', async () => {
+  const station = phone.seeder.addPricedStation({ name: 'Acacia', priceCents: 2145, ageMs: 96 * MS_PER_HOUR });
+
+  await showNearbyStation(station);
+
+  expect(getStationFeature(station.id).properties.price).toBe('R21.45?');
+});
+
 test('a pin has the price, the age and the freshness colour', async () => {
   const station = phone.seeder.addPricedStation({
     name: 'Acacia',

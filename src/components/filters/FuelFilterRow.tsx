@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { FUEL_TYPES } from '../../../domain/fuel';
@@ -7,7 +7,7 @@ import { useMeasuredWidth } from '../ui/use-measured-width';
 import { FuelChips } from './FuelChips';
 
 /** The fuel filter as one scrolling row, which keeps the selected chip in view. */
-export function FuelFilterRow(): ReactNode {
+export const FuelFilterRow = memo(function FuelFilterRow(): ReactNode {
   const [fuelType, setFuelType] = useSetting('fuelType');
   const scrollView = useRef<ScrollView>(null);
   const [viewportWidth, handleLayout] = useMeasuredWidth();
@@ -31,4 +31,4 @@ export function FuelFilterRow(): ReactNode {
       <FuelChips isSingleRow selected={fuelType} onSelect={setFuelType} />
     </ScrollView>
   );
-}
+});

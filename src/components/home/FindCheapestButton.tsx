@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { searchNearDevice } from '../../runtime/search-area';
 import { ActionButton } from '../ui/action-button';
 
-export function FindCheapestButton(): ReactNode {
+export const FindCheapestButton = memo(function FindCheapestButton(): ReactNode {
   const runtime = useRuntime();
   return (
     <ActionButton
@@ -15,4 +15,4 @@ export function FindCheapestButton(): ReactNode {
       onPress={() => searchNearDevice(runtime)}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isRecentFix } from '../../../domain/fix';
@@ -24,7 +24,11 @@ function useOriginDescription({ listings }: AreaListings): string {
 }
 
 /** Says where and when the result was found. */
-export function ResultSource({ result }: { result: AreaListings }): ReactNode {
+export const ResultSource = memo(function ResultSource({
+  result,
+}: {
+  result: AreaListings;
+}): ReactNode {
   const nowMs = useNowMs();
   const originDescription = useOriginDescription(result);
   if (result.fetchedAtMs === null) return null;
@@ -48,4 +52,4 @@ export function ResultSource({ result }: { result: AreaListings }): ReactNode {
       </View>
     </View>
   );
-}
+});

@@ -5,7 +5,7 @@ import { includesBrand, MAJOR_BRANDS } from '../../../domain/brands';
 import type { Station } from '../../../domain/contract';
 import { computeBoundingBox, type Circle, type Coordinates } from '../../../domain/geo';
 import { formatPrice } from '../../../domain/money';
-import { sortListings, type AssessedListing } from '../../../domain/ranking';
+import { sortListings, type AssessedListing, type AssessedPrice } from '../../../domain/ranking';
 import type { Colors } from '../../theme/colors';
 import { FRESHNESS_COLORS } from '../../theme/freshness-colors';
 import { formatDistance } from '../../utils/format-station';
@@ -37,6 +37,11 @@ function collectFeatures(features: Feature[], fix: Coordinates | null): FeatureC
   return { type: 'FeatureCollection', features: [...features, ...fixFeatures] };
 }
 
+/** A pin has no room for a doubt's label, so it shows "?" and its card shows the label. */
+function formatPinPrice({ priceCents, doubt }: AssessedPrice): string {
+  return formatPrice(priceCents) + (doubt === null || doubt === 'old' ? '' : '?');
+}
+
 /** Ranks the selected station first, and then the cheapest. */
 export function createPriceFeatures({
   listings,
@@ -55,7 +60,7 @@ export function createPriceFeatures({
     return createPointFeature(station, {
       ...dot,
       isSelected,
-      price: price ? formatPrice(price.priceCents) : '—',
+      price: price ? formatPinPrice(price) : '—',
       age: price ? formatAge(price.ageMs) : 'No price',
     });
   });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useTheme';
@@ -9,6 +9,10 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type AppIconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Decorative: the control around it carries the accessible name. */
-export function AppIcon({ name, size = 20, color = 'text' }: AppIconProps): ReactNode {
+export const AppIcon = memo(function AppIcon({
+  name,
+  size = 20,
+  color = 'text',
+}: AppIconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 
 const VARIANT_CLASSES = {
+  /** In pixels: as in a navigation bar, it must leave room for the content and the keyboard. */
+  screenTitle: 'font-bold text-[28px]/[34px] tracking-[-0.5px]',
   title: 'font-bold text-28 tracking-[-0.5px]',
   heading: 'font-semibold text-20',
   headline: 'font-semibold text-17',
@@ -27,7 +29,8 @@ export type AppTextProps = Omit<TextProps, 'style'> & {
   'aria-level'?: number;
 };
 
-export function AppText({
+/** Memoised, because most of a screen's text is unchanged when the screen re-renders. */
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   className = '',
@@ -40,4 +43,4 @@ export function AppText({
       style={variant.startsWith('price') ? TABULAR_FIGURES : undefined}
     />
   );
-}
+});

@@ -8,6 +8,8 @@ import { useScrollProps } from './use-scroll-props';
 
 /** By default, FlashList would scroll to follow the first visible row when the order changes. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** The default on phones. The browser's default is twice that, which slows every re-sort. */
+const DRAW_DISTANCE = 250;
 
 type ScreenListProps<Item> = FlashListProps<Item> & {
   data: readonly Item[];
@@ -42,6 +44,7 @@ export function ScreenList<Item>({ reload, ...props }: ScreenListProps<Item>): R
           {...props}
           {...scrollProps}
           ref={list}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
           onScroll={savePosition}
           onLoad={restorePosition}

@@ -30,7 +30,13 @@ type ScreenHeaderProps = { title: string; children?: ReactNode };
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-end gap-2 px-4 pb-2 pt-3">
-      <AppText role="heading" aria-level={1} variant="title" className="shrink grow">
+      <AppText
+        role="heading"
+        aria-level={1}
+        variant="screenTitle"
+        allowFontScaling={false}
+        className="shrink grow"
+      >
         {title}
       </AppText>
       {children}
