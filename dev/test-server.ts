@@ -12,7 +12,7 @@ import { createSettableClock, type SettableClock } from './settable-clock';
 import { TEST_TOWNS } from './test-towns';
 
 /** Saturday 9 January 2027 at 12:00 SAST, 84 hours after a price change. */
-export const DEFAULT_TEST_NOW_MS = Date.parse('2027-01-09T10:00:00Z');
+const DEFAULT_TEST_NOW_MS = Date.parse('2027-01-09T10:00:00Z');
 
 export const RAISED_ADDRESS_LIMITS: AddressLimits = {
   readsPerMinute: 100_000_000,

@@ -36,7 +36,7 @@ export function compareByDistance(a: { distanceKm: number }, b: { distanceKm: nu
 }
 
 /** The cheapest ranking: price, then distance, then the later activity. */
-export function compareByPrice(a: PricedListing, b: PricedListing): number {
+function compareByPrice(a: PricedListing, b: PricedListing): number {
   return (
     a.price.priceCents - b.price.priceCents ||
     compareByDistance(a, b) ||

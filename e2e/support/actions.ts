@@ -51,7 +51,7 @@ export async function changeFilter(page: Page, role: 'radio' | 'switch', name: s
   await closeSheet(page);
 }
 
-export async function closeSheet(page: Page) {
+async function closeSheet(page: Page) {
   await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -82,7 +82,7 @@ function selectFuelReports(
   return { reports: [current, ...earlier], fetchedAtMs };
 }
 
-export function findCachedDetail(
+function findCachedDetail(
   { details }: CacheContents,
   stationId: string,
   fuelType: FuelType,

@@ -4,7 +4,7 @@ import { predatesPriceChange } from '../../domain/price-calendar';
 import type { Refusal } from '../../domain/refusal';
 import { MS_PER_DAY } from '../../domain/time';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 
 /** The price that a write concerns. It holds the whole station, so the write displays offline. */
 export type PriceSubject = { station: Station; fuelType: FuelType; priceCents: number };

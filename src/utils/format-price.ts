@@ -17,12 +17,15 @@ export function formatLastPriceChange(nowMs: number): string {
   return `the ${formatShortDate(getLastPriceChangeMs(nowMs))} price change`;
 }
 
-/** Returns null for `old`, which the price's colour and age already convey. */
+/** `old` has no label, because the price's colour and age already convey it. */
+export function isLabelledDoubt(doubt: Doubt | null): boolean {
+  return doubt !== null && doubt !== 'old';
+}
+
 export function formatDoubt(doubt: Doubt | null, nowMs: number): string | null {
+  if (!isLabelledDoubt(doubt)) return null;
   if (doubt === 'beforePriceChange') return `Before ${formatLastPriceChange(nowMs)}`;
-  if (doubt === 'unusuallyLow') return 'Unusually low';
-  if (doubt === 'unusuallyHigh') return 'Unusually high';
-  return null;
+  return doubt === 'unusuallyLow' ? 'Unusually low' : 'Unusually high';
 }
 
 /** Formats as "16c less than", "R1.20 more than" or "The same as". */

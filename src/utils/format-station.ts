@@ -18,7 +18,7 @@ export function formatDistance(distanceKm: number): string {
 }
 
 /** Formats as "2.6 km north". */
-export function formatOffset(origin: Coordinates, point: Coordinates): string {
+function formatOffset(origin: Coordinates, point: Coordinates): string {
   const distanceKm = computeDistanceKm(origin, point);
   return distanceKm < MIN_DIRECTION_DISTANCE_KM
     ? `within ${formatDistance(MIN_DIRECTION_DISTANCE_KM)}`
@@ -26,7 +26,7 @@ export function formatOffset(origin: Coordinates, point: Coordinates): string {
 }
 
 /** Returns the brand, or null when the name already states it. */
-export function formatBrand({ name, brand }: Station): string | null {
+function formatBrand({ name, brand }: Station): string | null {
   return brand && !includesBrand(name, brand) ? brand : null;
 }
 

@@ -35,7 +35,11 @@ function mockRenderedStations(layerId: string, stations) {
 }
 
 test('a pin marks a doubted price', async () => {
-  const station = phone.seeder.addPricedStation({ name: 'Acacia', priceCents: 2145, ageMs: 96 * MS_PER_HOUR });
+  const station = phone.seeder.addPricedStation({
+    name: 'Acacia',
+    priceCents: 2145,
+    ageMs: 96 * MS_PER_HOUR,
+  });
 
   await showNearbyStation(station);
 

@@ -16,7 +16,7 @@ async function offerExistingStation(existing: Station, draft: StationDraft): Pro
     title: 'Is it this one?',
     message: `${existing.name} is already here.\n${describeStation(existing, draft)}`,
     acceptLabel: 'Yes, use this station',
-    declineLabel: 'No, it’s another one',
+    declineLabel: "No, it's another one",
   });
   return isSameStation
     ? { status: 'selected', stationId: existing.id }

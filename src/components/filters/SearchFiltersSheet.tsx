@@ -14,10 +14,26 @@ import { StalePricesSwitch } from './StalePricesSwitch';
 
 const ORIGIN_OPTIONS = ['device', 'town'] as const;
 
-function FiltersForm({ onClose }: { onClose(): void }): ReactNode {
-  const runtime = useRuntime();
+function FuelFilter(): ReactNode {
   const [fuelType, setFuelType] = useSetting('fuelType');
-  const radiusKm = useStoreValue('settings', 'radiusKm');
+  return <FuelChips selected={fuelType} onSelect={setFuelType} />;
+}
+
+function DistanceFilter(): ReactNode {
+  const runtime = useRuntime();
+  return (
+    <ChoiceChips
+      accessibleName="Distance"
+      options={RADIUS_OPTIONS_KM}
+      selected={useStoreValue('settings', 'radiusKm')}
+      getLabel={(radiusKm) => `${radiusKm} km`}
+      onSelect={(radiusKm) => setSearchRadius(runtime, radiusKm)}
+    />
+  );
+}
+
+function TownFilter({ onClose }: { onClose(): void }): ReactNode {
+  const runtime = useRuntime();
   const centre = useStoreValue('settings', 'centre');
   const townLabel = centre ? `${centre.label} · Change` : 'Choose a town';
 
@@ -28,30 +44,13 @@ function FiltersForm({ onClose }: { onClose(): void }): ReactNode {
   }
 
   return (
-    <>
-      <Section title="Fuel">
-        <FuelChips selected={fuelType} onSelect={setFuelType} />
-      </Section>
-      <Section title="Distance">
-        <ChoiceChips
-          accessibleName="Distance"
-          options={RADIUS_OPTIONS_KM}
-          selected={radiusKm}
-          getLabel={(option) => `${option} km`}
-          onSelect={(option) => setSearchRadius(runtime, option)}
-        />
-      </Section>
-      <Section title="Town">
-        <ChoiceChips
-          accessibleName="Town"
-          options={ORIGIN_OPTIONS}
-          selected={centre ? 'town' : 'device'}
-          getLabel={(origin) => (origin === 'device' ? 'Near me' : townLabel)}
-          onSelect={selectOrigin}
-        />
-      </Section>
-      <StalePricesSwitch />
-    </>
+    <ChoiceChips
+      accessibleName="Town"
+      options={ORIGIN_OPTIONS}
+      selected={centre ? 'town' : 'device'}
+      getLabel={(origin) => (origin === 'device' ? 'Near me' : townLabel)}
+      onSelect={selectOrigin}
+    />
   );
 }
 
@@ -62,7 +61,16 @@ export const SearchFiltersSheet = memo(function SearchFiltersSheet({
 }): ReactNode {
   return (
     <Sheet sheetRef={sheetRef} title="Filters">
-      <FiltersForm onClose={() => sheetRef.current?.dismiss()} />
+      <Section title="Fuel">
+        <FuelFilter />
+      </Section>
+      <Section title="Distance">
+        <DistanceFilter />
+      </Section>
+      <Section title="Town">
+        <TownFilter onClose={() => sheetRef.current?.dismiss()} />
+      </Section>
+      <StalePricesSwitch />
     </Sheet>
   );
 });

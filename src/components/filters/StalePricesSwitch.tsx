@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useSetting } from '../../hooks/useSetting';
 import { SwitchRow } from '../ui/switch-row';
 
-export const StalePricesSwitch = memo(function StalePricesSwitch(): ReactNode {
+export function StalePricesSwitch(): ReactNode {
   const [showStale, setShowStale] = useSetting('showStale');
   return (
     <SwitchRow
@@ -13,4 +13,4 @@ export const StalePricesSwitch = memo(function StalePricesSwitch(): ReactNode {
       onChange={setShowStale}
     />
   );
-});
+}

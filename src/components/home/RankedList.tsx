@@ -25,7 +25,8 @@ export function RankedList({
     <PanelList
       accessibleName={accessibleName}
       items={listings}
-      getKey={({ station }) => station.id}
+      // Keyed by rank: updating a row costs less than mounting one, and rows hold no state.
+      getKey={(_listing, index) => index}
       renderItem={(listing, index) => (
         <ListingRow
           listing={listing}

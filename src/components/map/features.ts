@@ -8,6 +8,7 @@ import { formatPrice } from '../../../domain/money';
 import { sortListings, type AssessedListing, type AssessedPrice } from '../../../domain/ranking';
 import type { Colors } from '../../theme/colors';
 import { FRESHNESS_COLORS } from '../../theme/freshness-colors';
+import { isLabelledDoubt } from '../../utils/format-price';
 import { formatDistance } from '../../utils/format-station';
 import { formatAge } from '../../utils/format-time';
 import { createPointFeature } from './geometry';
@@ -39,7 +40,7 @@ function collectFeatures(features: Feature[], fix: Coordinates | null): FeatureC
 
 /** A pin has no room for a doubt's label, so it shows "?" and its card shows the label. */
 function formatPinPrice({ priceCents, doubt }: AssessedPrice): string {
-  return formatPrice(priceCents) + (doubt === null || doubt === 'old' ? '' : '?');
+  return formatPrice(priceCents) + (isLabelledDoubt(doubt) ? '?' : '');
 }
 
 /** Ranks the selected station first, and then the cheapest. */

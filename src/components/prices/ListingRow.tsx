@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { AssessedListing } from '../../../domain/ranking';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { isLabelledDoubt } from '../../utils/format-price';
 import { openStation } from '../navigation/navigate';
 import { AppText } from '../ui/app-text';
 import { PressableRow, RowLabel } from '../ui/pressable-row';
@@ -34,21 +35,20 @@ function Row({ listing, subtitle, rank, isBestStop }: ListingRowProps): ReactNod
     <Pressable
       role="button"
       onPress={handlePress}
-      className="flex-row items-center gap-2 py-3 active:opacity-60"
+      className="flex-row flex-wrap items-center gap-x-2 gap-y-1 py-3 active:opacity-60"
     >
       {rank !== undefined && (
         <AppText variant="detailMedium" color="muted" className="min-w-5">
           {rank}
         </AppText>
       )}
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          <RowLabel title={station.name} subtitle={subtitle} />
-          <PriceWithAge price={price} />
+      <RowLabel title={station.name} subtitle={subtitle} />
+      <PriceWithAge price={price} />
+      {(isBestStop || isLabelledDoubt(price.doubt)) && (
+        <View className={`w-full ${rank === undefined ? '' : 'pl-[28px]'}`}>
+          {isBestStop ? <BestStopTag /> : <DoubtTag doubt={price.doubt} />}
         </View>
-        {isBestStop && <BestStopTag />}
-        {price.doubt && <DoubtTag doubt={price.doubt} />}
-      </View>
+      )}
     </Pressable>
   );
 }

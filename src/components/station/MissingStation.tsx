@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { StationDetail } from '../../hooks/useStationDetail';
 import { openSearch } from '../navigation/navigate';
+import { NotLoaded } from '../status/NotLoaded';
 import { ActionButton } from '../ui/action-button';
 import { EmptyState } from '../ui/empty-state';
 import { SkeletonRows } from '../ui/skeleton-rows';
@@ -12,15 +13,7 @@ export function MissingStation({ detail }: { detail: StationDetail }): ReactNode
     case 'loading':
       return <SkeletonRows accessibleName="Loading the station" />;
     case 'offline':
-      return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="This station hasn't been loaded"
-          message="It will load as soon as you have signal."
-        >
-          <ActionButton label="Try again" variant="tonal" icon="refresh" onPress={detail.reload} />
-        </EmptyState>
-      );
+      return <NotLoaded subject="station" onRetry={detail.reload} />;
     case 'loaded':
       return (
         <EmptyState

@@ -72,7 +72,7 @@ export function StationScreen({ stationId, requestedFuelType }: StationScreenPro
             {detail.isQueued && (
               <Notice
                 icon="cloud-upload-outline"
-                message="Other drivers will see this station once it has been sent."
+                message="Pending: other drivers will see this station once it's sent."
               />
             )}
             <BlockedWritesNotice stationId={station.id} />

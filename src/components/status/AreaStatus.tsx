@@ -6,6 +6,7 @@ import { ActionButton } from '../ui/action-button';
 import { EmptyState } from '../ui/empty-state';
 import { Footnote } from '../ui/notice';
 import { SkeletonRows } from '../ui/skeleton-rows';
+import { NotLoaded } from './NotLoaded';
 import { OfflineBanner } from './OfflineBanner';
 
 type AreaStatusProps = { result: AreaListings };
@@ -39,13 +40,5 @@ export function EmptyArea({ result }: AreaStatusProps): ReactNode {
     );
   }
   if (result.loadState === 'loading') return <SkeletonRows accessibleName="Loading prices" />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="This area hasn't been loaded"
-      message="Its prices will load as soon as you have signal."
-    >
-      <ActionButton label="Try again" variant="tonal" icon="refresh" onPress={result.reload} />
-    </EmptyState>
-  );
+  return <NotLoaded subject="area" onRetry={result.reload} />;
 }

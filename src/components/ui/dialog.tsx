@@ -1,5 +1,6 @@
+import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { ActionButton, type ButtonVariant } from './action-button';
@@ -42,6 +43,7 @@ export function DialogHost(): ReactNode {
   if (!dialog) return null;
   return (
     <Modal transparent aria-label={dialog.title} onRequestClose={() => closeDialog('dismissed')}>
+      <BlurView intensity={15} tint="dark" style={StyleSheet.absoluteFill} />
       <ScrollView
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center px-5 py-16"

@@ -23,7 +23,7 @@ export function PanelRow({ isFirst, isLast, children, ...props }: PanelRowProps)
 type PanelListProps<Item> = {
   accessibleName: string;
   items: readonly Item[];
-  getKey(item: Item): string;
+  getKey(item: Item, index: number): string | number;
   renderItem(item: Item, index: number): ReactNode;
 };
 
@@ -37,7 +37,7 @@ export function PanelList<Item>({
     <View role="list" aria-label={accessibleName}>
       {items.map((item, index) => (
         <PanelRow
-          key={getKey(item)}
+          key={getKey(item, index)}
           role="listitem"
           isFirst={index === 0}
           isLast={index === items.length - 1}

@@ -9,7 +9,7 @@ type RowLabelProps = { title: string; subtitle: string };
 /** A row's title and subtitle. Its basis makes what follows it wrap when text is large. */
 export function RowLabel({ title, subtitle }: RowLabelProps): ReactNode {
   return (
-    <View className="shrink grow basis-[7rem] gap-0.5">
+    <View className="shrink grow basis-[6.5rem] gap-0.5">
       <AppText variant="headline">{title}</AppText>
       {subtitle ? (
         <AppText variant="detail" color="muted">

@@ -5,7 +5,7 @@ import type { ColorName } from '../../theme/colors';
 import { AppIcon, type IconName } from './app-icon';
 import { AppText } from './app-text';
 
-export type TagProps = { icon: IconName; label: string; color?: ColorName };
+type TagProps = { icon: IconName; label: string; color?: ColorName };
 
 export function Tag({ icon, label, color = 'muted' }: TagProps): ReactNode {
   return (
