@@ -24,7 +24,11 @@ export default {
   // Primitives build these class names from their `color` prop.
   safelist: colorNames.flatMap((name) => [`text-${name}`, `bg-${name}`]),
   theme: {
-    colors: Object.fromEntries(colorNames.map((name) => [name, `var(--${name})`])),
+    colors: {
+      ...Object.fromEntries(colorNames.map((name) => [name, `var(--${name})`])),
+      // Tailwind's base styles colour a browser's empty inputs with gray.400.
+      gray: { 400: 'var(--grey)' },
+    },
     spacing: {
       px: '1px',
       ...Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),

@@ -19,3 +19,11 @@ export function isGoodFix(fix: Fix, deviceNowMs: number): boolean {
     isRecentFix(fix, deviceNowMs)
   );
 }
+
+/** Android may stamp a fix with satellite time, which is `clockOffsetMs` from a wrong device clock. */
+export function alignToDeviceClock(fix: Fix, deviceNowMs: number, clockOffsetMs: number): Fix {
+  const shiftedMs = fix.timestampMs - clockOffsetMs;
+  const isSatelliteTime =
+    Math.abs(deviceNowMs - shiftedMs) < Math.abs(deviceNowMs - fix.timestampMs);
+  return isSatelliteTime ? { ...fix, timestampMs: shiftedMs } : fix;
+}

@@ -1,7 +1,7 @@
 import { getButton, getPriceInput, getPriceTile, getTopTen } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function tabTo(page, target) {
+async function moveFocusTo(page, target) {
   await expect(async () => {
     await page.keyboard.press('Tab');
     await expect(target).toBeFocused({ timeout: 50 });
@@ -16,7 +16,7 @@ test('a price can be found and reported by keyboard alone', async ({ page, seede
     getTopTen(page).getByRole('button'),
     getButton(page, 'Report price'),
   ]) {
-    await tabTo(page, target);
+    await moveFocusTo(page, target);
     await page.keyboard.press('Enter');
   }
   await expect(getPriceInput(page)).toBeFocused();

@@ -161,3 +161,18 @@ test('deleting all data offline says that it waits, and completes on reconnectio
   expect(listStoredPrices(server)).toEqual([]);
   expect(await readDeviceId(page)).not.toBe(oldDeviceId);
 });
+
+test('on a short screen, the privacy sheet opens at its title and scrolls to the credits', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.goto('/my-reports');
+  await getButton(page, 'Privacy').click();
+  await getVisibleText(page, /^No account, name or number$/).hover();
+  await expect(page.getByRole('heading', { name: 'Privacy' })).toBeInViewport({ ratio: 1 });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getVisibleText(page, 'SIL Open Font License')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+});

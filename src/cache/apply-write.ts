@@ -1,5 +1,5 @@
 // The effect of a write on loaded data. Screens apply pending writes when they render, and the
-// cache applies a write for good once the server has stored it. Applying one twice is harmless.
+// cache applies a write permanently once the server has stored it. Applying one twice is harmless.
 import type { Listing, OwnReport, Price, Report } from '../../domain/contract';
 import type { FuelType } from '../../domain/fuel';
 import { toIsoTimestamp } from '../../domain/time';

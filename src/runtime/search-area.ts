@@ -1,5 +1,6 @@
 // Actions that change or reload the area that Home, List and Map show.
 import type { Town } from '../../domain/contract';
+import { alignToDeviceClock } from '../../domain/fix';
 import { createAreaQuery } from '../cache/queries';
 import type { LocationResult } from '../services/location';
 import type { Settings } from '../store/settings';
@@ -8,6 +9,10 @@ import type { Runtime } from './runtime';
 /** Requests a fix. After a timeout, the fix of the previous search serves as the last known. */
 export async function requestFix({ services, stores }: Runtime): Promise<LocationResult> {
   const result = await services.location.requestFix();
+  if (result.status === 'current') {
+    const { clockOffsetMs } = stores.serverConfig.getState();
+    return { ...result, fix: alignToDeviceClock(result.fix, Date.now(), clockOffsetMs) };
+  }
   const { lastFix } = stores.position.getState();
   return result.status === 'timedOut' && lastFix ? { status: 'lastKnown', fix: lastFix } : result;
 }

@@ -12,7 +12,7 @@ const FIX_TIMEOUT_MS = 10 * MS_PER_SECOND;
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 
-/** Without `maximumAge`, which phones ignore, a browser returns its first fix for ever. */
+/** Without `maximumAge`, which phones ignore, a browser caches its first fix indefinitely. */
 const FIX_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
 function toLocationResult(

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** On a wider window, the app is a centred column. */
-export const COLUMN_MAX_WIDTH = 560;
+export const COLUMN_MAX_WIDTH = 640;
 
 export const CENTRED_COLUMN: ViewStyle = {
   width: '100%',

@@ -57,6 +57,8 @@ export function setUpPhone() {
   };
 
   beforeEach(async () => {
+    // Replies from the real server update the screen at times that no `act` call can wrap.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     jest.clearAllMocks();
     mockDeviceInJohannesburg();
     hideToast();

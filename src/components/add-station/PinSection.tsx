@@ -22,7 +22,7 @@ type PinSectionProps = {
   town: string | null;
   deviceFix: DeviceFix;
   stations: readonly Station[];
-  /** Null returns the pin to the fix. */
+  /** Null returns the pin to the fix, or else to the town. */
   onPlacePin(pin: Coordinates | null): void;
 };
 
@@ -82,7 +82,16 @@ export function PinSection({
             </AppText>
           )}
         </View>
-        {!fix && <RoundButton icon="search" accessibleName="Choose a town" onPress={openSearch} />}
+        {!fix && (
+          <RoundButton
+            icon="search"
+            accessibleName="Choose a town"
+            onPress={() => {
+              onPlacePin(null);
+              openSearch();
+            }}
+          />
+        )}
         <RoundButton
           icon="locate"
           accessibleName="Move the pin to my location"

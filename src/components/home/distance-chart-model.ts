@@ -71,7 +71,7 @@ export function buildDistanceChartModel(
   };
 }
 
-/** Returns the dot nearest to `tap` within a thumb's reach; dots are too dense for own targets. */
+/** Returns the dot nearest to `tap` within `TAP_RADIUS`. Separate targets would overlap. */
 export function findTappedDot(dots: readonly ChartDot[], tap: ChartPoint): ChartDot | undefined {
   const measureOffset = ({ x, y }: ChartPoint): number => Math.hypot(x - tap.x, y - tap.y);
   return dots
