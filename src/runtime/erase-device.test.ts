@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { JOHANNESBURG } from '../../dev/coordinates';
 import { MS_PER_MINUTE } from '../../domain/time';
 import { startTestDevice } from '../../test/runtime/test-device';
+import { buildStation } from '../../test/support/builders';
 import { eraseDevice } from './erase-device';
 
 let device;
@@ -30,6 +33,18 @@ test("the device's storage keeps no ID, position or cached station", async () =>
   for (const trace of [oldDeviceId, String(JOHANNESBURG.lat), station.name]) {
     expect(readStorage()).not.toContain(trace);
   }
+});
+
+test("the device's storage keeps no position of a station that was merged as a duplicate", async () => {
+  const duplicate = buildStation({ id: randomUUID(), name: 'ACACIA', distanceKm: 0.03 });
+  await device.setOnline(false);
+  await device.runtime.outbox.submit({ kind: 'station', station: duplicate });
+  await device.setOnline(true);
+
+  await eraseDevice(device.runtime);
+  await device.waitUntilIdle();
+
+  expect(readStorage()).not.toContain(String(duplicate.lat));
 });
 
 test('the erasure is retried beyond five attempts', async () => {

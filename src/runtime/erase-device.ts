@@ -10,6 +10,7 @@ async function resetLocalData({ stores, queryClient, clock, createId }: Runtime)
     cancellation,
     // A new ID has no reports, so the empty list is current.
     stores.reportCache.setState({ ownReportsFetchedAtMs: clock.getNowMs() }),
+    stores.outbox.setState({ merges: [] }),
     stores.position.setState(POSITION_STORE.initialState),
     stores.settings.setState({ deviceId: createId(), centre: null, lastReportedFuelType: null }),
   ]);
