@@ -25,3 +25,8 @@ export function foldText(text: string): string {
 export function splitFoldedWords(text: string): string[] {
   return foldText(text).split(' ').filter(Boolean);
 }
+
+/** Formats as "1 confirmation" or "4 confirmations". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}

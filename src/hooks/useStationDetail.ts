@@ -8,6 +8,7 @@ import { createStationQuery } from '../cache/queries';
 import { selectStationReports, type CachedReports } from '../cache/select-station';
 import { concernsStation } from '../outbox/write';
 import { useRuntime } from '../runtime/RuntimeProvider';
+import { findMergeTarget } from '../store/outbox';
 import { useCacheContents, useKnownStations } from './useCache';
 import { useLoadState, type LoadState } from './useLoadState';
 import { useStoreValue } from './useStoreValue';
@@ -27,8 +28,8 @@ export function useStationDetail(
   fuelType: FuelType,
 ): StationDetail {
   const runtime = useRuntime();
-  const merge = useStoreValue('outbox', 'merges').find(({ queued }) => queued.id === requestedId);
-  const stationId = merge?.existing.id ?? requestedId ?? '';
+  const mergeTarget = findMergeTarget(useStoreValue('outbox', 'merges'), requestedId);
+  const stationId = mergeTarget?.id ?? requestedId ?? '';
   const isQueued = useStoreValue('outbox', 'writes').some(
     (write) => write.kind === 'station' && write.station.id === stationId,
   );
@@ -46,7 +47,7 @@ export function useStationDetail(
     .reduce<Report[]>(applyWriteToReports, cached.reports);
 
   return {
-    station: useKnownStations().get(stationId) ?? merge?.existing,
+    station: useKnownStations().get(stationId) ?? mergeTarget,
     reports,
     fetchedAtMs: cached.fetchedAtMs,
     isQueued,

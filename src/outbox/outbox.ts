@@ -1,5 +1,6 @@
 import type { Refusal } from '../../domain/refusal';
 import { MS_PER_SECOND } from '../../domain/time';
+import { findMergeTarget } from '../store/outbox';
 import { raceWithTimeout } from '../utils/timeout';
 import { appendWrite, discardWrite, mergeStation, removeWrite, updateWrite } from './queue';
 import type { WriteOutcome } from './send-write';
@@ -106,8 +107,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
     const queuedReport = store.getState().writes.find(({ id }) => id === reportId);
     if (queuedReport) return discard(queuedReport);
     const { fuelType, priceCents } = subject;
-    const merge = store.getState().merges.find(({ queued }) => queued.id === subject.station.id);
-    const station = merge?.existing ?? subject.station;
+    const station = findMergeTarget(store.getState().merges, subject.station.id) ?? subject.station;
     return enqueue(createWrite({ kind: 'delete', reportId, station, fuelType, priceCents }));
   }
 

@@ -1,6 +1,7 @@
 // Actions that change or reload the area that Home, List and Map show.
 import type { Town } from '../../domain/contract';
 import { alignToDeviceClock } from '../../domain/fix';
+import type { BoundingBox } from '../../domain/geo';
 import { createAreaQuery } from '../cache/queries';
 import type { LocationResult } from '../services/location';
 import type { Settings } from '../store/settings';
@@ -45,6 +46,10 @@ export async function searchNearDevice(runtime: Runtime): Promise<void> {
 export function searchAroundTown({ stores }: Runtime, { name, lat, lng }: Town): void {
   stores.position.setState({ status: 'idle', searchedBox: null });
   stores.settings.setState({ centre: { lat, lng, label: name } });
+}
+
+export function searchInBox({ stores }: Runtime, searchedBox: BoundingBox): void {
+  stores.position.setState({ status: 'idle', searchedBox });
 }
 
 export function setSearchRadius({ stores }: Runtime, radiusKm: Settings['radiusKm']): void {

@@ -12,6 +12,14 @@ export type OutboxState = {
   merges: StationMerge[];
 };
 
+/** Returns the existing station that the queued station with `stationId` was merged into. */
+export function findMergeTarget(
+  merges: readonly StationMerge[],
+  stationId: string | undefined,
+): Station | undefined {
+  return merges.find(({ queued }) => queued.id === stationId)?.existing;
+}
+
 export const OUTBOX_STORE: StoreDefinition<OutboxState> = {
   name: 'outbox',
   version: 1,

@@ -7,11 +7,6 @@ import type { PriceSubject } from '../outbox/write';
 import { formatAddress, hasGenericName } from './format-station';
 import { formatAge, formatShortDate } from './format-time';
 
-/** Formats as "1 confirmation" or "4 confirmations". */
-export function formatCount(count: number, singularNoun: string): string {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
-}
-
 /** Formats as "the 6 Jan price change". */
 export function formatLastPriceChange(nowMs: number): string {
   return `the ${formatShortDate(getLastPriceChangeMs(nowMs))} price change`;

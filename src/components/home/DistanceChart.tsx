@@ -4,7 +4,7 @@ import { Svg } from 'react-native-svg';
 
 import type { Comparison } from '../../../domain/comparison';
 import type { PricedListing } from '../../../domain/ranking';
-import { formatCount } from '../../utils/format-price';
+import { formatCount } from '../../../domain/text';
 import { openStation } from '../navigation/navigate';
 import { AppText } from '../ui/app-text';
 import { Panel } from '../ui/panel';

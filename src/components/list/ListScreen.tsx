@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { FUEL_NAMES } from '../../../domain/fuel';
 import { hasPrice, SORT_ORDERS, sortListings, type SortOrder } from '../../../domain/ranking';
+import { formatCount } from '../../../domain/text';
 import { useBrowsedListings } from '../../hooks/useBrowsedListings';
 import { useSetting } from '../../hooks/useSetting';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { formatCount } from '../../utils/format-price';
 import { describeStationWithTown } from '../../utils/format-station';
 import { FiltersButton } from '../filters/FiltersButton';
 import { FindCheapestButton } from '../home/FindCheapestButton';

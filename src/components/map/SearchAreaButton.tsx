@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, Text } from 'react-native';
 
 import { useRuntime } from '../../runtime/RuntimeProvider';
+import { searchInBox } from '../../runtime/search-area';
 import { FLOATING_SHADOW } from '../../theme/layout';
 import { AppIcon } from '../ui/app-icon';
 import { Spinner } from '../ui/spinner';
@@ -10,10 +11,10 @@ import type { MapController } from './canvas/types';
 type SearchAreaButtonProps = { map: MapController; isLoading: boolean };
 
 export function SearchAreaButton({ map, isLoading }: SearchAreaButtonProps): ReactNode {
-  const { stores } = useRuntime();
+  const runtime = useRuntime();
 
   async function searchVisibleArea(): Promise<void> {
-    stores.position.setState({ status: 'idle', searchedBox: await map.getVisibleBounds() });
+    searchInBox(runtime, await map.getVisibleBounds());
   }
 
   return (

@@ -38,6 +38,8 @@ export type ReportFormState = {
   submit(replacedReportId?: string): void;
 };
 
+type SelectionRefusal = Pick<ReportFormState, 'refusal'> & { selectionKey: string };
+
 function askAboutLargeDifference(priceCents: number, reference: ReferencePrice): Promise<boolean> {
   return askToConfirm({
     title: `Is ${formatPrice(priceCents)} right?`,
@@ -63,7 +65,7 @@ export function useReportForm(
   const [hasTyped, setHasTyped] = useState(false);
   // A refusal applies to one station and fuel, so selecting another hides it.
   const selectionKey = `${station?.id} ${fuelType}`;
-  const [refusals, setRefusals] = useState<Record<string, ReportFormState['refusal']>>({});
+  const [lastRefusal, setLastRefusal] = useState<SelectionRefusal | null>(null);
   const liftDiscardGuard = useDiscardGuard(field.value !== '', 'Discard this price?');
   const runSingleFlight = useSingleFlight();
   const reference = selectReferencePrice(
@@ -74,7 +76,7 @@ export function useReportForm(
   async function sendReport(subject: PriceSubject): Promise<void> {
     const outcome = await outbox.submit({ kind: 'report', ...subject });
     if (outcome.status === 'refused') {
-      setRefusals({ [selectionKey]: outcome.refusal });
+      setLastRefusal({ selectionKey, refusal: outcome.refusal });
       return;
     }
     stores.settings.setState({ lastReportedFuelType: fuelType });
@@ -105,7 +107,7 @@ export function useReportForm(
       }
       await sendReport(subject);
     } catch {
-      setRefusals({ [selectionKey]: { message: STORAGE_ERROR_MESSAGE } });
+      setLastRefusal({ selectionKey, refusal: { message: STORAGE_ERROR_MESSAGE } });
     }
   }
 
@@ -114,13 +116,13 @@ export function useReportForm(
     setPriceText: (text) => {
       field.onChange(punctuatePriceText(text, priceRange));
       setHasTyped(true);
-      setRefusals({});
+      setLastRefusal(null);
     },
     hasTyped,
     priceCents: priceSchema.safeParse(field.value).data,
     priceError: fieldState.error?.message,
     reference,
-    refusal: refusals[selectionKey] ?? null,
+    refusal: lastRefusal?.selectionKey === selectionKey ? lastRefusal.refusal : null,
     isSubmitting: formState.isSubmitting,
     submit: (replacedReportId) =>
       runSingleFlight(handleSubmit(({ price }) => submitPrice(price, replacedReportId))),
